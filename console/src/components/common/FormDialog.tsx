@@ -1,0 +1,70 @@
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { type ReactNode, type SubmitEvent, useState } from 'react';
+
+import { Dialog } from './Dialog';
+import { ErrorNotice } from './ErrorNotice';
+
+interface FormDialogProps {
+  title: string;
+  submitLabel: string;
+  size?: number;
+  /** When true, closing asks before it discards the input. */
+  isDirty?: boolean;
+  mutation: { isPending: boolean; error: unknown };
+  /** The result of Mantine's `form.onSubmit`. */
+  onSubmit: (event: SubmitEvent<HTMLFormElement>) => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormDialog({
+  title,
+  submitLabel,
+  size = 520,
+  isDirty,
+  mutation,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (mutation.isPending) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <Dialog title={title} size={size} onClose={requestClose}>
+      <form noValidate autoComplete="off" onSubmit={onSubmit}>
+        <Stack gap="md">
+          {children}
+          <ErrorNotice error={mutation.error} />
+          {isConfirmingDiscard ? (
+            <Group key="discard" gap="sm" mt="xs">
+              <Text role="alert" fw={700} flex={1}>
+                Discard what you typed?
+              </Text>
+              <Button variant="default" autoFocus onClick={() => setIsConfirmingDiscard(false)}>
+                Keep editing
+              </Button>
+              <Button color="red" onClick={onClose}>
+                Discard
+              </Button>
+            </Group>
+          ) : (
+            <Group key="submit" justify="flex-end" gap="sm" mt="xs">
+              <Button variant="default" onClick={requestClose}>
+                Cancel
+              </Button>
+              <Button type="submit" loading={mutation.isPending}>
+                {submitLabel}
+              </Button>
+            </Group>
+          )}
+        </Stack>
+      </form>
+    </Dialog>
+  );
+}
