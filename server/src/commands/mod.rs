@@ -1,0 +1,6 @@
+//! One module per command of the command line.
+
+pub mod import;
+pub mod openapi;
+pub mod serve;
+pub mod staff;

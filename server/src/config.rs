@@ -1,0 +1,62 @@
+//! Settings, read from environment variables. docs/server.md describes each one.
+
+use std::{fmt::Display, net::SocketAddr, num::NonZeroU32, path::PathBuf, str::FromStr};
+
+use anyhow::{Context, anyhow};
+use url::Url;
+
+use crate::keys::SecretKey;
+
+#[derive(Clone)]
+pub struct Config {
+    pub secret_key: SecretKey,
+    pub database_url: String,
+    pub bind_address: SocketAddr,
+    pub console_directory: PathBuf,
+    pub push_relay_url: Option<Url>,
+    pub staff_totp_required: bool,
+    pub rate_limit_per_minute: NonZeroU32,
+}
+
+impl Config {
+    pub fn from_environment() -> anyhow::Result<Self> {
+        Self::from_variables(|name| std::env::var(name).ok())
+    }
+
+    pub fn from_variables(get_variable: impl Fn(&str) -> Option<String>) -> anyhow::Result<Self> {
+        let variables = Variables(get_variable);
+        Ok(Self {
+            secret_key: variables
+                .parse_optional("SECRET_KEY")?
+                .context("SECRET_KEY is not set; generate one with `openssl rand -hex 32`")?,
+            database_url: variables.parse_or("DATABASE_URL", "sqlite://qapha.db")?,
+            bind_address: variables.parse_or("BIND_ADDRESS", "127.0.0.1:8080")?,
+            console_directory: variables.parse_or("CONSOLE_DIRECTORY", "console/dist")?,
+            push_relay_url: variables.parse_optional("PUSH_RELAY_URL")?,
+            staff_totp_required: variables.parse_or("STAFF_TOTP_REQUIRED", "true")?,
+            rate_limit_per_minute: variables.parse_or("RATE_LIMIT_PER_MINUTE", "1200")?,
+        })
+    }
+}
+
+struct Variables<F>(F);
+
+impl<F: Fn(&str) -> Option<String>> Variables<F> {
+    /// An empty variable counts as unset.
+    fn parse_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
+        let value = self.0(name).filter(|value| !value.is_empty());
+        value.map(|value| parse_value(name, &value)).transpose()
+    }
+
+    fn parse_or<T: FromStr<Err: Display>>(&self, name: &str, default: &str) -> anyhow::Result<T> {
+        self.parse_optional(name)?
+            .map_or_else(|| parse_value(name, default), Ok)
+    }
+}
+
+/// The error omits `value`, which may be a secret.
+fn parse_value<T: FromStr<Err: Display>>(name: &str, value: &str) -> anyhow::Result<T> {
+    value
+        .parse()
+        .map_err(|error| anyhow!("{name} is invalid: {error}"))
+}

@@ -1,0 +1,3 @@
+use crate::state::AppState;
+
+pub fn spawn_background_tasks(_state: &AppState) {}

@@ -1,0 +1,19 @@
+//! Business rules and queries.
+
+pub mod content;
+pub mod import;
+pub mod push;
+pub mod staff;
+pub mod stations;
+pub mod stats;
+pub mod submissions;
+pub mod triage;
+
+use crate::state::AppState;
+
+pub fn spawn_background_tasks(state: &AppState) {
+    content::spawn_background_tasks(state);
+    push::spawn_background_tasks(state);
+    staff::spawn_background_tasks(state);
+    triage::spawn_background_tasks(state);
+}

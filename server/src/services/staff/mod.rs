@@ -1,0 +1,6 @@
+use crate::state::AppState;
+
+pub fn spawn_background_tasks(_state: &AppState) {}
+
+#[derive(Default)]
+pub struct StaffState {}

@@ -1,0 +1,73 @@
+use std::{ops::Deref, sync::Arc};
+
+use tokio_util::{sync::CancellationToken, task::TaskTracker};
+
+use crate::{
+    config::Config,
+    cpu_pool::CpuPool,
+    database::Database,
+    http::public_cache::PublicCache,
+    services::{
+        import::ImportState, push::PushState, staff::StaffState, submissions::SubmissionsState,
+    },
+};
+
+/// Everything that handlers and background tasks share. Cloning copies one pointer.
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+pub struct SharedState {
+    pub config: Config,
+    pub database: Database,
+    /// Runs PIN and password hashing.
+    pub hashing_pool: CpuPool,
+    pub public_cache: PublicCache,
+    pub submissions: SubmissionsState,
+    pub staff: StaffState,
+    pub import: ImportState,
+    pub push: PushState,
+    /// Cancelled when the server begins to shut down.
+    pub shutdown: CancellationToken,
+    /// Tasks that the shutdown waits for.
+    pub tasks: TaskTracker,
+}
+
+impl AppState {
+    /// Opens the database. Starts no background task, so commands can use it too.
+    pub async fn new(config: Config) -> anyhow::Result<Self> {
+        Ok(Self(Arc::new(SharedState {
+            database: Database::open(&config).await?,
+            hashing_pool: CpuPool::default(),
+            public_cache: PublicCache::default(),
+            submissions: SubmissionsState::new(&config),
+            staff: StaffState::default(),
+            import: ImportState::default(),
+            push: PushState::default(),
+            shutdown: CancellationToken::new(),
+            tasks: TaskTracker::new(),
+            config,
+        })))
+    }
+
+    /// Runs `task` until it ends or the server shuts down, which drops it at an await point.
+    pub fn spawn_task(&self, task: impl Future<Output = ()> + Send + 'static) {
+        self.tasks
+            .spawn(self.shutdown.clone().run_until_cancelled_owned(task));
+    }
+
+    /// Stops the background tasks and closes the database.
+    pub async fn shut_down(&self) -> anyhow::Result<()> {
+        self.shutdown.cancel();
+        self.tasks.close();
+        self.tasks.wait().await;
+        Ok(self.database.close().await?)
+    }
+}
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}
