@@ -18,7 +18,14 @@ export function hasProblemCode(error: unknown, code: Problem['code']): boolean {
   return error instanceof ApiError && error.problem?.code === code;
 }
 
-const CODE_MESSAGES: Partial<Record<Problem['code'], string>> = {};
+const CODE_MESSAGES: Partial<Record<Problem['code'], string>> = {
+  invalidCredentials: 'The e-mail address or password is not right.',
+  invalidTotpCode: 'That code is not right, or it has been used already.',
+  submissionClosed: 'This record is closed. Reopen it first.',
+  emailTaken: 'A staff member with this e-mail address already exists.',
+  lastAdmin: 'This is the last active admin. Make someone else an admin first.',
+  totpAlreadyEnrolled: 'Two-step sign-in is already set up for this account.',
+};
 
 const STATUS_MESSAGES: Record<number, string> = {
   401: 'Your session has ended. Sign in again.',
@@ -31,17 +38,13 @@ const STATUS_MESSAGES: Record<number, string> = {
   429: 'Too many attempts. Wait a few minutes and try again.',
 };
 
-/** Returns a sentence for staff. `overrides` words a problem code for one particular form. */
-export function getErrorMessage(
-  error: unknown,
-  overrides: Partial<Record<Problem['code'], string>> = {},
-): string {
+export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
     return 'The server could not be reached. Check the connection and try again.';
   }
   const code = error.problem?.code;
   return (
-    (code && (overrides[code] ?? CODE_MESSAGES[code])) ??
+    (code && CODE_MESSAGES[code]) ??
     STATUS_MESSAGES[error.status] ??
     'Something went wrong on the server. Try again in a moment.'
   );

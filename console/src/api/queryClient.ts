@@ -1,0 +1,27 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError, hasProblemCode } from './problem';
+import { storeSession } from './session';
+
+const MAX_RETRY_COUNT = 1;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isClientError = error instanceof ApiError && error.status < 500;
+  return !isClientError && failureCount < MAX_RETRY_COUNT;
+}
+
+export function createQueryClient(): QueryClient {
+  const onError = (error: Error) => {
+    if (hasProblemCode(error, 'unauthenticated')) storeSession(queryClient, null);
+  };
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
+    defaultOptions: {
+      // Offline requests fail visibly. By default they would pause and be sent unexpectedly later.
+      queries: { networkMode: 'always', retry: shouldRetry },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  return queryClient;
+}
