@@ -35,16 +35,17 @@ pub struct SharedState {
 impl AppState {
     /// Opens the database. Starts no background task, so commands can use it too.
     pub async fn new(config: Config) -> anyhow::Result<Self> {
+        let database = Database::open(&config).await?;
         Ok(Self(Arc::new(SharedState {
-            database: Database::open(&config).await?,
             hashing_pool: CpuPool::default(),
-            public_cache: PublicCache::default(),
+            public_cache: PublicCache::new(database.reader.clone()),
             submissions: SubmissionsState::new(&config),
             staff: StaffState::default(),
             import: ImportState::default(),
             push: PushState::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
+            database,
             config,
         })))
     }

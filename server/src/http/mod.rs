@@ -1,6 +1,7 @@
 //! HTTP plumbing that every domain shares.
 
 pub mod client_address;
+mod content_encoding;
 pub mod extract;
 pub mod openapi;
 pub mod public_cache;

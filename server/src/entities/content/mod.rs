@@ -1,1 +1,4 @@
-
+pub mod alert;
+pub mod content_image;
+pub mod public_revision;
+pub mod social_channel;
