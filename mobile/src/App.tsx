@@ -1,0 +1,58 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { CrashBoundary } from '@/components/app/CrashBoundary';
+import { ToastHost } from '@/components/app/ToastHost';
+import { UiProviders } from '@/components/app/UiProviders';
+import { ServicesContext } from '@/hooks/useServices';
+import { RootStack } from '@/navigation/RootStack';
+import { createAppServices } from '@/services/appServices';
+import { subscribeToDeviceEvents } from '@/services/query/deviceEvents';
+import { fontAssets } from '@/theme';
+import type { Adapters } from '@/types/adapters';
+
+export interface AppProps {
+  adapters: Adapters;
+  apiUrl: string;
+}
+
+export function App({ adapters, apiUrl }: AppProps) {
+  const [services] = useState(() => createAppServices(adapters, apiUrl));
+  const isDark = useColorScheme() === 'dark';
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => subscribeToDeviceEvents(), []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <PersistQueryClientProvider
+        client={services.queryClient}
+        persistOptions={services.persistOptions}
+      >
+        <UiProviders isDark={isDark}>
+          <StatusBar style="auto" />
+          <CrashBoundary crashReporter={adapters.crashReporter}>
+            <NavigationContainer
+              ref={services.navigationRef}
+              theme={isDark ? DarkTheme : DefaultTheme}
+            >
+              <RootStack />
+            </NavigationContainer>
+          </CrashBoundary>
+          <ToastHost />
+        </UiProviders>
+      </PersistQueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,94 @@
+import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+import type { ColorName } from '@/theme';
+import type { IconName } from '@/types/icons';
+
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const CONTENT_COLORS = {
+  primary: 'onBrand',
+  tonal: 'blue',
+  text: 'accent',
+  danger: 'onBrand',
+  dangerTonal: 'red',
+  inverse: 'onInverse',
+} satisfies Record<string, ColorName>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof CONTENT_COLORS;
+  icon?: IconName;
+  /** Replaces `label` for screen readers where the visible text needs context. */
+  accessibilityLabel?: string;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  accessibilityLabel = label,
+  isLoading = false,
+  isDisabled,
+  isCompact,
+  style,
+}: ButtonProps) {
+  const variantStyles = useVariantStyles();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={() => {
+        if (!isLoading) onPress();
+      }}
+      style={[styles.button, isCompact && styles.compact, variantStyles[variant], style]}
+    >
+      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'title'}
+        color={color}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useVariantStyles = createStyles(({ colors, tints }) => ({
+  primary: { backgroundColor: colors.brand },
+  tonal: { backgroundColor: tints.blue.fill },
+  text: {},
+  danger: { backgroundColor: colors.emergency },
+  dangerTonal: { backgroundColor: tints.red.fill },
+  inverse: { backgroundColor: colors.inverse },
+}));
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { createStyles, sizes, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface OptionRowProps {
+  label: string;
+  description?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({ label, description, isSelected, onPress }: OptionRowProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      label={description ? `${label}, ${description}` : label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <View style={styles.text}>
+        <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'blue' : 'text'}>
+          {label}
+        </Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+      </View>
+      {isSelected && <Icon name="check" color="blue" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ tints }) => ({
+  row: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: spacing.lg,
+  },
+  selected: { backgroundColor: tints.blue.fill },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card, IconBox, Text } from '@/components/common';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { fonts, spacing } from '@/theme';
+import type { Tint } from '@/theme';
+import type { Action } from '@/types/action';
+import type { IconName } from '@/types/icons';
+
+interface ServiceTileProps extends Action {
+  icon: IconName;
+  tint: Tint;
+}
+
+/** Below this text-scaled screen width, a label beside its icon would break inside a word. */
+const MIN_INLINE_LABEL_WIDTH = 375;
+
+export function ServiceTile({ label, icon, tint, onPress }: ServiceTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isFullWidth = useIsCompactLayout();
+  const isInline = isFullWidth || width / fontScale >= MIN_INLINE_LABEL_WIDTH;
+
+  return (
+    <Card
+      label={label}
+      onPress={onPress}
+      style={[styles.tile, isInline && styles.inline, isFullWidth && styles.fullWidth]}
+    >
+      <IconBox icon={icon} tint={tint} />
+      <Text variant="control" style={styles.label}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14, paddingRight: spacing.sm },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  fullWidth: { flexBasis: '100%' },
+  label: { flexShrink: 1, fontFamily: fonts.bold },
+});

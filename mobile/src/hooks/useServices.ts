@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { AppServices } from '@/services/appServices';
+import type { Adapters } from '@/types/adapters';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
+
+export function useAdapters(): Adapters {
+  return useServices().adapters;
+}
