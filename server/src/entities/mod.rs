@@ -1,7 +1,6 @@
 //! Database tables. An entity is never serialised; responses use the types in `dto`.
 
 pub mod content;
-pub mod import;
 pub mod province;
 pub mod push;
 pub mod staff;

@@ -1,7 +1,10 @@
-use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::state::AppState;
+use crate::{handlers::stats::series, state::AppState};
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(series::get_stat_series))
+        .routes(routes!(series::list_stat_regions))
+        .routes(routes!(series::list_stat_categories))
 }

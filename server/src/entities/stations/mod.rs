@@ -1,1 +1,3 @@
+pub mod station;
 
+pub use station::{StationKind, TextList};

@@ -1,1 +1,4 @@
-
+pub mod category;
+pub mod period;
+pub mod region;
+pub mod series;
