@@ -65,4 +65,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverse,
     ...shadows.floating,
   },
+  message: { flex: 1 },
 }));

@@ -1,0 +1,3 @@
+export { pressHardwareBack, setAppState, setOnline } from './deviceEvents';
+export { createFakeDevice, JOHANNESBURG, readDeviceStorage, SAMPLE_PHOTO } from './fakeDevice';
+export { pressButton, renderApp } from './renderApp';
