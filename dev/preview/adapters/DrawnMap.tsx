@@ -22,6 +22,7 @@ function getEventPoint({ clientX, clientY, currentTarget }: MouseEvent): Point {
 export function DrawnMap({
   label,
   focusPoints,
+  focusKey,
   markers,
   userPosition,
   insets = { top: 0, bottom: 0 },
@@ -34,7 +35,7 @@ export function DrawnMap({
   const [userViewport, setUserViewport] = useState<Viewport & { boundsKey: string }>();
   const dragDistance = useRef(0);
   const bounds = getFocusBounds(focusPoints);
-  const boundsKey = JSON.stringify(bounds);
+  const boundsKey = JSON.stringify([bounds, focusKey]);
   const viewport =
     userViewport?.boundsKey === boundsKey
       ? userViewport

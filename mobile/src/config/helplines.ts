@@ -11,5 +11,3 @@ export const HELPLINES = {
   humanTrafficking: '0800 222 777',
   policeComplaints: '0800 333 177',
 } as const;
-
-export type HelplineId = keyof typeof HELPLINES;

@@ -1,12 +1,25 @@
+import { DrawerScreen } from '@/screens/home/DrawerScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
+import { HelplinesScreen } from '@/screens/support/HelplinesScreen';
+import { SupportScreen } from '@/screens/support/SupportScreen';
 
+import { drawerOptions } from './drawerOptions';
 import type { RouteTable } from './types';
 
 export type CoreParamList = {
   Home: undefined;
+  Drawer: undefined;
+  Support: undefined;
+  Helplines: undefined;
+  Privacy: undefined;
 };
 
 export const coreRoutes: RouteTable<CoreParamList> = {
   // Home is entered only at launch and by Quick exit, which must not animate.
   Home: { component: HomeScreen, options: { animation: 'none' } },
+  Drawer: { component: DrawerScreen, options: drawerOptions },
+  Support: { component: SupportScreen },
+  Helplines: { component: HelplinesScreen },
+  Privacy: { component: PrivacyScreen },
 };

@@ -33,6 +33,8 @@ export interface MapViewProps {
   label: string;
   /** The viewport fits these points whenever their values change. Empty shows South Africa. */
   focusPoints: Coordinates[];
+  /** A change fits `focusPoints` again, after the user has moved the map. */
+  focusKey?: number;
   markers: MapMarker[];
   userPosition?: Coordinates;
   /** Heights, in points, that overlaid controls cover. */
