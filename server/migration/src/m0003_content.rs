@@ -169,14 +169,15 @@ fn define_content_indexes() -> [IndexCreateStatement; 5] {
 
 fn define_profile_indexes() -> [IndexCreateStatement; 2] {
     let audience_columns = [
+        "topic_mask",
         "notifications_on",
         "push_platform",
         "province",
-        "topic_mask",
     ];
     [
         define_index("profile", &["push_token"]).unique().take(),
-        // Covers the count of an alert's recipients.
+        // Covers the count of an alert's recipients. No query can seek on its first column, so
+        // SQLite keeps using the primary key for the cursor of a send.
         define_index("profile", &audience_columns),
     ]
 }

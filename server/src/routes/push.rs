@@ -1,7 +1,11 @@
-use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::state::AppState;
+use crate::{handlers::push::profile, state::AppState};
 
 pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
+    OpenApiRouter::new().routes(routes!(
+        profile::get_profile,
+        profile::save_profile,
+        profile::delete_profile
+    ))
 }
