@@ -21,6 +21,8 @@ export function hasProblemCode(error: unknown, code: Problem['code']): boolean {
 const CODE_MESSAGES: Partial<Record<Problem['code'], string>> = {
   invalidCredentials: 'The e-mail address or password is not right.',
   invalidTotpCode: 'That code is not right, or it has been used already.',
+  versionConflict:
+    'Someone else changed this record first, so your change was not saved. Check it and try again.',
   submissionClosed: 'This record is closed. Reopen it first.',
   emailTaken: 'A staff member with this e-mail address already exists.',
   lastAdmin: 'This is the last active admin. Make someone else an admin first.',

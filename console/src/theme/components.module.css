@@ -6,6 +6,7 @@
 
 .inputWrapper {
   --input-height-sm: 2.625rem;
+  --input-height-xs: 2.125rem;
 }
 
 .input:focus,
@@ -21,6 +22,12 @@
 .hint {
   font-size: var(--mantine-font-size-xs);
   line-height: 1.4;
+}
+
+.menuDropdown {
+  max-height: 22rem;
+  overflow-y: auto;
+  overflow-wrap: anywhere;
 }
 
 .menuItem {

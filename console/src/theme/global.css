@@ -10,3 +10,23 @@ select,
 textarea {
   word-spacing: inherit;
 }
+
+@page {
+  size: A4;
+  margin: 16mm;
+}
+
+@media print {
+  :root {
+    color-scheme: light;
+  }
+
+  body {
+    background: none;
+  }
+
+  nav[aria-label='Main'],
+  [data-portal] {
+    display: none;
+  }
+}

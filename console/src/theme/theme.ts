@@ -47,8 +47,14 @@ export const theme = createTheme({
       classNames: { label: classes.label, description: classes.hint, error: classes.hint },
     },
     Menu: {
-      defaultProps: { shadow: 'md', withInitialFocusPlaceholder: false, withinPortal: false },
-      classNames: { item: classes.menuItem },
+      defaultProps: {
+        shadow: 'md',
+        withInitialFocusPlaceholder: false,
+        withinPortal: false,
+        menuItemTabIndex: 0,
+        transitionProps: { duration: 0 },
+      },
+      classNames: { dropdown: classes.menuDropdown, item: classes.menuItem },
     },
     Modal: {
       defaultProps: { ...overlayDefaults, radius: 'xl', centered: true },

@@ -4,6 +4,7 @@ import {
   differenceInMinutes,
   format,
   isSameYear,
+  isValid,
   parseISO,
 } from 'date-fns';
 
@@ -49,10 +50,9 @@ export function formatAge(value: string, now = new Date()): string {
 }
 
 /** "45 min", "3 h 20 min" or "2 d 4 h". */
-export function formatDuration(secondCount: number): string {
-  const minuteCount = Math.floor(secondCount / 60);
+export function formatDuration(minuteCount: number): string {
   const hourCount = Math.floor(minuteCount / 60);
-  if (minuteCount < 1) return 'Under 1 min';
+  if (minuteCount < 1) return '< 1 min';
   if (hourCount < 1) return `${minuteCount} min`;
   if (hourCount < 24) return `${hourCount} h ${minuteCount % 60} min`;
   return `${Math.floor(hourCount / 24)} d ${hourCount % 24} h`;
@@ -71,6 +71,11 @@ export function toDateTimeInput(date: Date | string): string {
 /** Converts the value of an `<input type="datetime-local">` to a UTC timestamp. */
 export function parseDateTimeInput(value: string): string {
   return new Date(parseDate(value).getTime()).toISOString();
+}
+
+/** Returns `text` if it is a calendar date of the form YYYY-MM-DD. */
+export function parseDateParameter(text: string | null): string | undefined {
+  return text && /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text)) ? text : undefined;
 }
 
 function formatRelativeDay(value: string, now: Date): string {

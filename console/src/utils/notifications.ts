@@ -10,3 +10,8 @@ export function showSuccess(message: string): void {
 export function showError(error: unknown): void {
   notifications.show({ message: getErrorMessage(error), color: 'red', autoClose: 10_000 });
 }
+
+/** Reports a partial result, which stays until it is dismissed. */
+export function showWarning(message: string): void {
+  notifications.show({ message, color: 'amber', autoClose: false });
+}

@@ -1,5 +1,7 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { type ReactNode, type SubmitEvent, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, type SubmitEvent, useState } from 'react';
+
+import { isSubmitShortcut } from '@/utils/keyboard';
 
 import { Dialog } from './Dialog';
 import { ErrorNotice } from './ErrorNotice';
@@ -35,9 +37,15 @@ export function FormDialog({
     else onClose();
   }
 
+  function submitOnCtrlEnter(event: KeyboardEvent<HTMLFormElement>) {
+    if (!isSubmitShortcut(event)) return;
+    event.preventDefault();
+    if (!mutation.isPending) event.currentTarget.requestSubmit();
+  }
+
   return (
     <Dialog title={title} size={size} onClose={requestClose}>
-      <form noValidate autoComplete="off" onSubmit={onSubmit}>
+      <form noValidate autoComplete="off" onSubmit={onSubmit} onKeyDown={submitOnCtrlEnter}>
         <Stack gap="md">
           {children}
           <ErrorNotice error={mutation.error} />

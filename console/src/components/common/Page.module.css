@@ -34,3 +34,18 @@
   overflow-y: auto;
   outline-offset: -2px;
 }
+
+@media print {
+  .page {
+    display: block;
+  }
+
+  .header {
+    display: none;
+  }
+
+  .body {
+    padding: 0;
+    overflow: visible;
+  }
+}

@@ -26,3 +26,18 @@
 .skipLink:not(:focus) {
   translate: 0 -200%;
 }
+
+@media print {
+  .shell {
+    display: block;
+    height: auto;
+  }
+
+  .content {
+    overflow: visible;
+  }
+
+  .skipLink {
+    display: none;
+  }
+}

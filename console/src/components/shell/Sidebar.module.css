@@ -81,7 +81,7 @@
 }
 
 /* Narrow windows get an icon rail, so that the inbox keeps both panes. */
-@media (width < 75em) {
+@media (width < 80em) {
   .sidebar {
     width: 4.625rem;
   }

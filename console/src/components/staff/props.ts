@@ -1,0 +1,6 @@
+import type { StaffMember } from '@qapha/api-types';
+
+export interface MemberDialogProps {
+  member: StaffMember;
+  onClose: () => void;
+}

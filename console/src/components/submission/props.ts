@@ -1,0 +1,9 @@
+import type { StaffSubmission } from '@qapha/api-types';
+
+export interface SubmissionProps {
+  submission: StaffSubmission;
+}
+
+export interface SubmissionDialogProps extends SubmissionProps {
+  onClose: () => void;
+}
