@@ -1,4 +1,4 @@
-use std::{ops::Deref, sync::Arc};
+use std::{ops::Deref, sync::Arc, time::Duration};
 
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
@@ -6,9 +6,11 @@ use crate::{
     config::Config,
     cpu_pool::CpuPool,
     database::Database,
+    error::ApiResult,
     http::public_cache::PublicCache,
     services::{
-        import::ImportState, push::PushState, staff::StaffState, submissions::SubmissionsState,
+        import::ImportState, photos::PhotoPipeline, push::PushState, staff::StaffState,
+        submissions::SubmissionsState,
     },
 };
 
@@ -21,6 +23,7 @@ pub struct SharedState {
     pub database: Database,
     /// Runs PIN and password hashing.
     pub hashing_pool: CpuPool,
+    pub photo_pipeline: PhotoPipeline,
     pub public_cache: PublicCache,
     pub submissions: SubmissionsState,
     pub staff: StaffState,
@@ -37,7 +40,8 @@ impl AppState {
     pub async fn new(config: Config) -> anyhow::Result<Self> {
         let database = Database::open(&config).await?;
         Ok(Self(Arc::new(SharedState {
-            hashing_pool: CpuPool::default(),
+            hashing_pool: CpuPool::new("hashing")?,
+            photo_pipeline: PhotoPipeline::new()?,
             public_cache: PublicCache::new(database.reader.clone()),
             submissions: SubmissionsState::new(&config),
             staff: StaffState::default(),
@@ -54,6 +58,27 @@ impl AppState {
     pub fn spawn_task(&self, task: impl Future<Output = ()> + Send + 'static) {
         self.tasks
             .spawn(self.shutdown.clone().run_until_cancelled_owned(task));
+    }
+
+    /// Runs `task` now and again `interval` after each run. A failed run is logged under `name`.
+    pub fn spawn_periodic_task<F>(
+        &self,
+        name: &'static str,
+        interval: Duration,
+        task: impl Fn(Self) -> F + Send + 'static,
+    ) where
+        F: Future<Output = ApiResult<()>> + Send,
+    {
+        let state = self.clone();
+        self.spawn_task(async move {
+            loop {
+                let run = task(state.clone());
+                if let Err(error) = run.await {
+                    tracing::error!("the {name} task failed: {error}");
+                }
+                tokio::time::sleep(interval).await;
+            }
+        });
     }
 
     /// Stops the background tasks and closes the database.

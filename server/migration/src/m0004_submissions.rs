@@ -147,7 +147,7 @@ fn define_recovery_attempt_table() -> TableCreateStatement {
         .table("recovery_attempt")
         .col(text("reference"))
         .col(blob("id"))
-        .col(timestamp_with_time_zone("expires_at"))
+        .col(timestamp_with_time_zone("attempted_at"))
         .primary_key(Index::create().col("reference").col("id"))
         .extra("WITHOUT ROWID")
         .take()

@@ -5,6 +5,7 @@ mod content_encoding;
 pub mod extract;
 pub mod openapi;
 pub mod public_cache;
+pub mod upload;
 
 use axum::Router;
 

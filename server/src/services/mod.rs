@@ -2,6 +2,7 @@
 
 pub mod content;
 pub mod import;
+pub mod photos;
 pub mod push;
 pub mod staff;
 pub mod stations;
@@ -12,6 +13,7 @@ pub mod triage;
 use crate::state::AppState;
 
 pub fn spawn_background_tasks(state: &AppState) {
+    submissions::spawn_background_tasks(state);
     content::spawn_background_tasks(state);
     push::spawn_background_tasks(state);
     staff::spawn_background_tasks(state);

@@ -1,8 +1,9 @@
-use serde::Serialize;
-use utoipa::ToSchema;
+mod requests;
+mod responses;
+mod submission;
 
-#[derive(Serialize, ToSchema)]
-pub struct AnonymousSession {
-    pub uid: String,
-    pub token: String,
-}
+pub use self::{
+    requests::{NewComplaint, NewMessage, NewTipOff, RecoveryRequest},
+    responses::{AnonymousSession, Outcome, SubmissionReceipt, UploadedPhoto},
+    submission::{StatusEvent, Submission, SubmissionMessage},
+};

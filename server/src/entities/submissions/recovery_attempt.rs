@@ -9,7 +9,7 @@ pub struct Model {
     pub reference: String,
     #[sea_orm(primary_key, auto_increment = false)]
     pub id: Uuid,
-    pub expires_at: DateTimeUtc,
+    pub attempted_at: DateTimeUtc,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

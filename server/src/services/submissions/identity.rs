@@ -19,6 +19,11 @@ impl Uid {
         Self(rand::random())
     }
 
+    /// `bytes` must be unpredictable, because the PIN is derived from them.
+    pub fn from_bytes(bytes: Key) -> Self {
+        Self(bytes)
+    }
+
     pub fn to_hex(&self) -> String {
         hex::encode(self.0)
     }

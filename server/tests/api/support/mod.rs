@@ -1,6 +1,7 @@
 mod app;
 mod client;
 pub mod staff;
+pub mod submissions;
 
 use std::{path::PathBuf, time::Duration};
 

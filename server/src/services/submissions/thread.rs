@@ -1,0 +1,114 @@
+//! The messages and status history of a submission, shared by citizen and staff routes.
+
+use chrono::{DateTime, Utc};
+use sea_orm::{
+    ActiveValue::Set, ColumnTrait, ConnectionTrait, DbErr, EntityTrait, IntoActiveModel,
+    QueryFilter, QueryOrder, QuerySelect,
+};
+use uuid::Uuid;
+
+use crate::entities::submissions::{MessageAuthor, SubmissionStatus, message, status_event};
+
+pub const MAX_MESSAGE_LENGTH: usize = 1000;
+
+pub struct Thread {
+    pub status_events: Vec<status_event::Model>,
+    pub messages: Vec<message::Model>,
+}
+
+pub struct MessageContent {
+    pub id: Uuid,
+    /// The author of a reply; `None` for a citizen's update.
+    pub staff_id: Option<Uuid>,
+    pub body: String,
+    pub photo_id: Option<Uuid>,
+    pub created_at: DateTime<Utc>,
+}
+
+pub async fn load_thread(
+    connection: &impl ConnectionTrait,
+    submission_key: i64,
+) -> Result<Thread, DbErr> {
+    let status_events = status_event::Entity::find()
+        .filter(status_event::Column::SubmissionKey.eq(submission_key))
+        .order_by_asc(status_event::Column::Position)
+        .all(connection)
+        .await?;
+    let messages = message::Entity::find()
+        .filter(message::Column::SubmissionKey.eq(submission_key))
+        .order_by_asc(message::Column::Position)
+        .all(connection)
+        .await?;
+    Ok(Thread {
+        status_events,
+        messages,
+    })
+}
+
+/// Does not change the submission's own row.
+pub async fn append_message(
+    transaction: &impl ConnectionTrait,
+    submission_key: i64,
+    content: MessageContent,
+) -> Result<message::Model, DbErr> {
+    let columns = (message::Column::SubmissionKey, message::Column::Position);
+    let message = message::Model {
+        submission_key,
+        position: find_next_position::<message::Entity>(transaction, columns, submission_key)
+            .await?,
+        id: content.id,
+        author: match content.staff_id {
+            Some(_) => MessageAuthor::Staff,
+            None => MessageAuthor::Citizen,
+        },
+        staff_id: content.staff_id,
+        body: content.body,
+        photo_id: content.photo_id,
+        created_at: content.created_at,
+    };
+    message::Entity::insert(message.clone().into_active_model())
+        .exec_without_returning(transaction)
+        .await?;
+    Ok(message)
+}
+
+/// Does not change the submission's own row.
+pub async fn append_status_event(
+    transaction: &impl ConnectionTrait,
+    submission_key: i64,
+    status: SubmissionStatus,
+    created_at: DateTime<Utc>,
+) -> Result<(), DbErr> {
+    let columns = (
+        status_event::Column::SubmissionKey,
+        status_event::Column::Position,
+    );
+    let position =
+        find_next_position::<status_event::Entity>(transaction, columns, submission_key).await?;
+    let event = status_event::ActiveModel {
+        submission_key: Set(submission_key),
+        position: Set(position),
+        status: Set(status),
+        created_at: Set(created_at),
+    };
+    status_event::Entity::insert(event)
+        .exec_without_returning(transaction)
+        .await?;
+    Ok(())
+}
+
+async fn find_next_position<E: EntityTrait>(
+    transaction: &impl ConnectionTrait,
+    (key_column, position_column): (E::Column, E::Column),
+    submission_key: i64,
+) -> Result<i64, DbErr> {
+    let last_position: Option<i64> = E::find()
+        .select_only()
+        .column(position_column)
+        .filter(key_column.eq(submission_key))
+        .order_by_desc(position_column)
+        .into_tuple()
+        .one(transaction)
+        .await?;
+    Ok(last_position.map_or(0, |position| position + 1))
+}
