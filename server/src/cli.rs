@@ -1,3 +1,5 @@
+use std::path::PathBuf;
+
 use clap::{Parser, Subcommand};
 
 use crate::commands::{self, import::ImportCommand, staff::StaffCommand};
@@ -22,12 +24,18 @@ enum Command {
     /// Import stations or crime statistics from a CSV or xlsx file
     #[command(subcommand)]
     Import(ImportCommand),
+    /// Write a consistent, encrypted copy of the database, also while the server runs
+    Backup {
+        /// A file that does not exist yet
+        output_file: PathBuf,
+    },
 }
 
 impl Cli {
     pub async fn run(self) -> anyhow::Result<()> {
         match self.command {
             Command::Serve => commands::serve::run_command().await,
+            Command::Backup { output_file } => commands::backup::run_command(&output_file).await,
             Command::Openapi => commands::openapi::run_command(),
             Command::Staff(command) => commands::staff::run_command(command).await,
             Command::Import(command) => commands::import::run_command(command).await,

@@ -1,8 +1,11 @@
 //! Settings, read from environment variables. docs/server.md describes each one.
 
-use std::{fmt::Display, net::SocketAddr, num::NonZeroU32, path::PathBuf, str::FromStr};
+use std::{
+    fmt::Display, net::SocketAddr, num::NonZeroU32, path::PathBuf, str::FromStr, time::Duration,
+};
 
 use anyhow::{Context, anyhow};
+use ipnet::IpNet;
 use url::Url;
 
 use crate::keys::SecretKey;
@@ -16,6 +19,9 @@ pub struct Config {
     pub push_relay_url: Option<Url>,
     pub staff_totp_required: bool,
     pub rate_limit_per_minute: NonZeroU32,
+    pub trusted_proxies: Vec<IpNet>,
+    pub client_timeout: Duration,
+    pub metrics_address: Option<SocketAddr>,
 }
 
 impl Config {
@@ -25,6 +31,7 @@ impl Config {
 
     pub fn from_variables(get_variable: impl Fn(&str) -> Option<String>) -> anyhow::Result<Self> {
         let variables = Variables(get_variable);
+        let timeout_seconds: NonZeroU32 = variables.parse_or("CLIENT_TIMEOUT_SECONDS", "20")?;
         Ok(Self {
             secret_key: variables
                 .parse_optional("SECRET_KEY")?
@@ -34,7 +41,10 @@ impl Config {
             console_directory: variables.parse_or("CONSOLE_DIRECTORY", "console/dist")?,
             push_relay_url: variables.parse_optional("PUSH_RELAY_URL")?,
             staff_totp_required: variables.parse_or("STAFF_TOTP_REQUIRED", "true")?,
-            rate_limit_per_minute: variables.parse_or("RATE_LIMIT_PER_MINUTE", "1200")?,
+            rate_limit_per_minute: variables.parse_or("RATE_LIMIT_PER_MINUTE", "3000")?,
+            trusted_proxies: variables.parse_list("TRUSTED_PROXIES")?,
+            client_timeout: Duration::from_secs(timeout_seconds.get().into()),
+            metrics_address: variables.parse_optional("METRICS_ADDRESS")?,
         })
     }
 }
@@ -46,6 +56,13 @@ impl<F: Fn(&str) -> Option<String>> Variables<F> {
     fn parse_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
         let value = self.0(name).filter(|value| !value.is_empty());
         value.map(|value| parse_value(name, &value)).transpose()
+    }
+
+    fn parse_list<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Vec<T>> {
+        let text = self.0(name).unwrap_or_default();
+        text.split_terminator(',')
+            .map(|item| parse_value(name, item.trim()))
+            .collect()
     }
 
     fn parse_or<T: FromStr<Err: Display>>(&self, name: &str, default: &str) -> anyhow::Result<T> {

@@ -64,6 +64,13 @@ impl Database {
     }
 
     async fn run_migrations(&self) -> Result<(), DbErr> {
+        // Checked without the write lock, which a busy server may hold.
+        if Migrator::get_pending_migrations(&self.writer)
+            .await?
+            .is_empty()
+        {
+            return Ok(());
+        }
         let transaction = self.begin_write().await?;
         Migrator::up(&transaction, None).await?;
         transaction.commit().await

@@ -12,6 +12,7 @@ pub mod error;
 pub mod handlers;
 pub mod http;
 pub mod keys;
+pub mod logging;
 pub mod routes;
 pub mod services;
 pub mod state;

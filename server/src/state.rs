@@ -7,7 +7,7 @@ use crate::{
     cpu_pool::CpuPool,
     database::Database,
     error::ApiResult,
-    http::public_cache::PublicCache,
+    http::{limits::Limits, public_cache::PublicCache},
     services::{
         import::ImportState, photos::PhotoPipeline, push::PushState, staff::StaffState,
         submissions::SubmissionsState,
@@ -23,6 +23,7 @@ pub struct SharedState {
     pub database: Database,
     /// Runs PIN and password hashing.
     pub hashing_pool: CpuPool,
+    pub limits: Limits,
     pub photo_pipeline: PhotoPipeline,
     pub public_cache: PublicCache,
     pub submissions: SubmissionsState,
@@ -41,6 +42,7 @@ impl AppState {
         let database = Database::open(&config).await?;
         Ok(Self(Arc::new(SharedState {
             hashing_pool: CpuPool::new("hashing")?,
+            limits: Limits::new(&config),
             photo_pipeline: PhotoPipeline::new()?,
             public_cache: PublicCache::new(database.reader.clone()),
             submissions: SubmissionsState::new(&config),

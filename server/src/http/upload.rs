@@ -25,7 +25,10 @@ impl FromRequest<AppState> for FileUpload {
     async fn from_request(mut request: Request, state: &AppState) -> ApiResult<Self> {
         DefaultBodyLimit::max(MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES).apply(&mut request);
         let mut multipart = Multipart::from_request(request, state).await.map_err(|_| {
-            ApiError::new(ErrorCode::UnsupportedMediaType, "Content-Type must be multipart/form-data")
+            ApiError::new(
+                ErrorCode::UnsupportedMediaType,
+                "Content-Type must be multipart/form-data",
+            )
         })?;
         while let Some(mut part) = multipart.next_field().await? {
             if part.name() == Some("file") {

@@ -1,5 +1,5 @@
 use chrono::{DateTime, NaiveDate, Utc};
-use sea_orm::ActiveValue::Set;
+use sea_orm::{ActiveValue::Set, EntityTrait};
 
 use super::{
     creation::{
@@ -11,7 +11,10 @@ use super::{
 use crate::{
     calendar::{get_current_time, to_local_date},
     dto::submissions::{NewComplaint, Outcome, SubmissionReceipt},
-    entities::submissions::{SubmissionKind, submission},
+    entities::{
+        stations::station,
+        submissions::{SubmissionKind, submission},
+    },
     error::{ApiResult, FieldErrorCode},
     state::AppState,
     validation::{Validator, omit_blank},
@@ -26,6 +29,11 @@ pub async fn create_complaint(
     if let Err(code) = check_incident_date(input.incident_date, get_current_time()) {
         validator.add_error("incidentDate", code);
     }
+    // A retired station is accepted: the complaint may have been queued offline.
+    let station = station::Entity::find_by_id(input.station_id)
+        .one(&state.database.reader)
+        .await?;
+    validator.check_condition("stationId", station.is_some(), FieldErrorCode::NotFound);
     let email = omit_blank(input.email.as_deref());
     let content = submission::ActiveModel {
         anonymous: Set(false),
