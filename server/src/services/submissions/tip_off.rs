@@ -1,6 +1,6 @@
 use std::collections::HashSet;
 
-use sea_orm::ActiveValue::Set;
+use sea_orm::{ActiveValue::Set, EntityTrait};
 
 use super::{
     creation::{
@@ -12,6 +12,7 @@ use super::{
 use crate::{
     calendar::get_current_time,
     dto::submissions::{NewTipOff, Outcome, SubmissionReceipt},
+    entities::content::person,
     entities::submissions::{
         SubmissionChannel, SubmissionKind,
         submission::{self, PhotoIds},
@@ -34,6 +35,17 @@ pub async fn create_tip_off(
     validator.check_coordinates(input.lat, input.lng);
     check_incident_time(&mut validator, &input);
     check_photo_ids(&mut validator, &input);
+    if let Some(person_id) = input.person_of_interest_id {
+        // A withdrawn person is accepted: the tip-off may have been queued offline.
+        let person = person::Entity::find_by_id(person_id)
+            .one(&state.database.reader)
+            .await?;
+        validator.check_condition(
+            "personOfInterestId",
+            person.is_some(),
+            FieldErrorCode::NotFound,
+        );
+    }
     let mut content = submission::ActiveModel {
         channel: Set(channel),
         anonymous: Set(input.anonymous),
