@@ -10,6 +10,11 @@ import { createFakeDevice } from './fakeDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs on real timers and sockets, so most of its updates happen outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // React Query's garbage-collection timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
