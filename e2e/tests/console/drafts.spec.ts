@@ -1,0 +1,81 @@
+import { TEST_LOGINS } from '@qapha/dev';
+
+import { expectSignedIn, signOut, submitSignIn } from './support/accounts';
+import { expect, test as base } from './support/fixtures';
+import { expectOpenRecord, getReplyBox, getRow, openRecord } from './support/inbox';
+import { createTipOff } from './support/records';
+
+const DRAFT = 'Did you see the number plate?';
+
+const test = base.extend({
+  tipOff: async ({ backend }, provide) => provide(await createTipOff(backend)),
+  page: async ({ openConsole, tipOff }, provide) => {
+    const page = await openConsole('operator');
+    await openRecord(page, tipOff);
+    await getReplyBox(page).fill(DRAFT);
+    await provide(page);
+  },
+});
+
+test('an unsent reply survives moving to another record', async ({ backend, page, tipOff }) => {
+  const other = await createTipOff(backend);
+
+  await getRow(page, other).click();
+  await expectOpenRecord(page, other);
+  await expect(getReplyBox(page)).toHaveValue('');
+  await expect(getRow(page, tipOff)).toContainText('Draft');
+  await getRow(page, tipOff).click();
+
+  await expect(getReplyBox(page)).toHaveValue(DRAFT);
+});
+
+test('after the session ends, signing in returns to the record and its unsent reply', async ({
+  page,
+}) => {
+  await page.request.delete('/staff/sessions/current');
+
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await submitSignIn(page, TEST_LOGINS.operator);
+
+  await expect(getReplyBox(page)).toHaveValue(DRAFT);
+});
+
+test('an unsent reply is kept for its author and hidden from the next person', async ({
+  page,
+  tipOff,
+}) => {
+  const switchAccount = async (login) => {
+    await signOut(page);
+    await submitSignIn(page, login);
+    await expectSignedIn(page);
+    await openRecord(page, tipOff);
+  };
+
+  await switchAccount(TEST_LOGINS.admin);
+  await expect(getReplyBox(page)).toHaveValue('');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('number plate');
+
+  await switchAccount(TEST_LOGINS.operator);
+  await expect(getReplyBox(page)).toHaveValue(DRAFT);
+});
+
+test('a reply whose response was lost is posted once when sent again', async ({ page, tipOff }) => {
+  await page.route('**/replies', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await page.getByRole('button', { name: 'Send reply' }).click();
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await expect(getReplyBox(page)).toHaveValue(DRAFT);
+  await page.getByRole('button', { name: 'Send reply' }).click();
+
+  await expect(getReplyBox(page)).toHaveValue('');
+  expect((await tipOff.fetchAsCitizen()).messages).toHaveLength(1);
+});
+
+test('a reply of 1,001 characters is refused and kept', async ({ page }) => {
+  await getReplyBox(page).fill('a'.repeat(1001));
+
+  await page.getByRole('button', { name: 'Send reply' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('at most 1,000 characters');
+  await expect(getReplyBox(page)).toHaveValue('a'.repeat(1001));
+});
