@@ -156,7 +156,7 @@ export interface PushGateway extends PermissionAdapter {
   getToken(): Promise<PushToken>;
   /** Records the token that the server holds; `onTokenChange` reports any other token. */
   register(token: PushToken): Promise<void>;
-  /** Records the subscription. Delivered notifications of other topics are dismissed. */
+  /** Applies the saved subscription on the phone. The server does the filtering for delivery. */
   setTopics(topics: AlertType[], province?: Province): Promise<void>;
   onTokenChange(handler: (token: PushToken) => void): Unsubscribe;
   onReceive(handler: (event: PushEvent) => void): Unsubscribe;

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Divider,
-  IconBox,
   IconButton,
   ListRow,
   SectionLabel,
   Text,
   useListContentStyle,
 } from '@/components/common';
+import { BrandMark } from '@/components/home/BrandMark';
 import { HELPLINES } from '@/config/helplines';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyles, radius, spacing } from '@/theme';
@@ -46,7 +46,7 @@ export function DrawerScreen({ navigation }: ScreenProps<'Drawer'>) {
       <View style={[styles.panel, { paddingTop: insets.top }]}>
         <ScrollView contentContainerStyle={contentStyle}>
           <View style={styles.header}>
-            <IconBox icon="shield-lock-outline" tint="brand" />
+            <BrandMark />
             <View style={styles.fill}>
               <Text role="heading" variant="header">
                 {t('common:appName')}
