@@ -1,0 +1,30 @@
+import type { Alert } from '@qapha/api-types';
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@/components/common';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useAlertSummary } from '@/hooks/alerts/useAlertSummary';
+
+/** Renders nothing until there is an active alert, so Home never waits for the network. */
+export function LatestAlertBanner() {
+  const latestAlert = useAlerts('alert').data?.[0];
+  return latestAlert ? <AlertBanner alert={latestAlert} /> : null;
+}
+
+interface AlertBannerProps {
+  alert: Alert;
+}
+
+function AlertBanner({ alert }: AlertBannerProps) {
+  const navigation = useNavigation();
+  const { icon, typeName, regionName, relativeTime } = useAlertSummary(alert);
+  return (
+    <Banner
+      tint="amber"
+      icon={icon}
+      title={alert.title}
+      message={[typeName, regionName, relativeTime].join(' · ')}
+      onPress={() => navigation.navigate('AlertReader', { alertId: alert.id })}
+    />
+  );
+}

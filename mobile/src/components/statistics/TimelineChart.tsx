@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import type { BarChartRenderBarProps } from 'react-native-chart-kit/v2';
+import { G, Rect, Text as SvgText } from 'react-native-svg';
+
+import { Text } from '@/components/common';
+import { fonts, spacing, typography, useTheme } from '@/theme';
+import { formatCompactCount } from '@/utils/statistics/numberFormats';
+import { formatPeriod } from '@/utils/statistics/periods';
+import type { TimelinePoint } from '@/utils/statistics/periods';
+
+interface TimelineChartProps {
+  points: TimelinePoint[];
+  earlierYear: number;
+  laterYear: number;
+}
+
+const CHART_HEIGHT = 184;
+/** Fits a five-character label. Bars beyond the width scroll instead of narrowing. */
+const MIN_BAR_SLOT_WIDTH = 50;
+const EARLIER_BAR_OPACITY = 0.55;
+
+export function TimelineChart({ points, earlierYear, laterYear }: TimelineChartProps) {
+  const { t } = useTranslation('statistics');
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const visibleCount = Math.floor(width / MIN_BAR_SLOT_WIDTH);
+  const laterIndex = points.findIndex(({ year }) => year === laterYear);
+  const data = points.map((point) => ({
+    label:
+      point.periodGroup === 'financialYear' ? formatPeriod(point, t).slice(2) : String(point.year),
+    // A missing count takes a bar of no height, so that `renderBar` can label the gap.
+    barValue: point.count ?? 0,
+  }));
+
+  function renderBar({ bar, radius }: BarChartRenderBarProps) {
+    const { year, count } = points[bar.dataIndex] ?? {};
+    const isCompared = year === earlierYear || year === laterYear;
+    return (
+      <G>
+        <Rect
+          x={bar.x}
+          y={bar.y}
+          width={bar.width}
+          height={bar.height}
+          rx={radius}
+          fill={isCompared ? colors.focus : colors.skeleton}
+          fillOpacity={year === earlierYear ? EARLIER_BAR_OPACITY : 1}
+        />
+        <SvgText
+          x={bar.x + bar.width / 2}
+          y={bar.y - 6}
+          textAnchor="middle"
+          fontFamily={isCompared ? fonts.bold : fonts.medium}
+          fontSize={typography.caption.fontSize}
+          fill={isCompared ? colors.text : colors.textSecondary}
+        >
+          {count === undefined ? '–' : formatCompactCount(count)}
+        </SvgText>
+      </G>
+    );
+  }
+
+  return (
+    <View>
+      <View
+        testID="timeline-chart"
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.chart}
+      >
+        {width > 0 && (
+          <BarChart
+            accessibilityLabel={t('timeline.chartLabel', { action: t('timeline.showTable') })}
+            data={data}
+            xKey="label"
+            yKey="barValue"
+            yDomain={[0, Math.max(1, ...data.map(({ barValue }) => barValue))]}
+            width={width}
+            height={CHART_HEIGHT}
+            scrollable
+            visiblePoints={visibleCount}
+            initialIndex={Math.max(0, laterIndex - visibleCount + 1)}
+            barRadius={spacing.sm}
+            barWidthRatio={Math.min(0.92, points.length / 4)}
+            renderBar={renderBar}
+            labelStrategy="show"
+            showHorizontalGridLines={false}
+            showYAxisLabels={false}
+            // Hidden labels would still reserve their width.
+            formatYLabel={() => ''}
+            theme={{
+              background: colors.card,
+              plotBackground: colors.card,
+              mutedText: colors.textSecondary,
+              typography: { fontFamily: fonts.medium, axisLabelSize: typography.caption.fontSize },
+            }}
+          />
+        )}
+      </View>
+      {width > 0 && points.length > visibleCount && (
+        <Text variant="caption" isCentered>
+          {t('timeline.scrollHint', { count: points.length })}
+        </Text>
+      )}
+      {points.some(({ count }) => count === undefined) && (
+        <Text variant="caption" isCentered>
+          {t('timeline.gapHint')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the chart's built-in padding, which aligns the bars with the card's content.
+  chart: { height: CHART_HEIGHT, marginLeft: -12, marginRight: -16 },
+});
