@@ -10,6 +10,7 @@ import { useColorScheme } from 'react-native';
 import { CrashBoundary } from '@/components/app/CrashBoundary';
 import { ToastHost } from '@/components/app/ToastHost';
 import { UiProviders } from '@/components/app/UiProviders';
+import { ContentSync } from '@/components/content/ContentSync';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootStack } from '@/navigation/RootStack';
 import { createAppServices } from '@/services/appServices';
@@ -48,6 +49,7 @@ export function App({ adapters, apiUrl }: AppProps) {
               theme={isDark ? DarkTheme : DefaultTheme}
             >
               <RootStack />
+              <ContentSync />
             </NavigationContainer>
           </CrashBoundary>
           <ToastHost />

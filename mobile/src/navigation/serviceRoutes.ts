@@ -4,7 +4,6 @@ import { AlertListScreen } from '@/screens/alerts/AlertListScreen';
 import { AlertReaderScreen } from '@/screens/alerts/AlertReaderScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { PersonDetailScreen } from '@/screens/people/PersonDetailScreen';
-import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { SocialScreen } from '@/screens/social/SocialScreen';
 import { StationDetailScreen } from '@/screens/stations/StationDetailScreen';
 import { StationFinderScreen } from '@/screens/stations/StationFinderScreen';
@@ -37,5 +36,4 @@ export const serviceRoutes: RouteTable<ServiceParamList> = {
   AlertReader: { component: AlertReaderScreen },
   Ehw: { component: AlertListScreen },
   Social: { component: SocialScreen },
-  Profile: { component: ProfileScreen },
 };

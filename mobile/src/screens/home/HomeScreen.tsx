@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LatestAlertBanner } from '@/components/alerts/LatestAlertBanner';
 import { useListContentStyle } from '@/components/common';
 import { HERO_OVERLAP, HomeHero } from '@/components/home/HomeHero';
 import { ServiceTile } from '@/components/home/ServiceTile';
@@ -37,6 +38,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <HomeHero onOpenMenu={() => navigation.navigate('Drawer')} />
         <View style={[contentStyle, styles.content]}>
           <TipOffCard onPress={() => navigation.navigate('TipOffForm')} />
+          <LatestAlertBanner />
           <View style={styles.grid}>
             {TILES.map(({ routeName, icon, tint }) => (
               <ServiceTile
