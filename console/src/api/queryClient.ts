@@ -1,9 +1,12 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, hasProblemCode } from './problem';
 import { storeSession } from './session';
 
 const MAX_RETRY_COUNT = 1;
+
+// With the default timer, a second click can arrive before `isPending` has disabled its button.
+notifyManager.setScheduler(queueMicrotask);
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   const isClientError = error instanceof ApiError && error.status < 500;

@@ -62,7 +62,7 @@ export function useComposer(submission: StaffSubmission, mode: ComposerMode) {
       await mutation.mutateAsync({ body: text });
     } catch (error) {
       if (hasProblemCode(error, 'versionConflict')) reportConflict();
-      else setFailure({ mode, message: `Not sent. ${getErrorMessage(error)}` });
+      else setFailure({ mode, message: `${getErrorMessage(error)} Your text is kept.` });
       return false;
     }
     if (draftStore.getDraft(draftName) === text) setText('');

@@ -33,7 +33,7 @@ export async function createTipOff(
   const citizen = await signInCitizen(backend.url);
   const photoIds = [];
   for (let index = 0; index < photoCount; index++) {
-    const form = createPhotoForm(await drawStreetScene(index));
+    const form = createPhotoForm(await drawStreetScene());
     photoIds.push((await citizen.fetchJson<UploadedPhoto>('POST', '/media', form)).photoId);
   }
   const receipt = await citizen.fetchJson<SubmissionReceipt>('POST', '/tipoffs', {
