@@ -11,6 +11,7 @@ import { CrashBoundary } from '@/components/app/CrashBoundary';
 import { ToastHost } from '@/components/app/ToastHost';
 import { UiProviders } from '@/components/app/UiProviders';
 import { ContentSync } from '@/components/content/ContentSync';
+import { SubmissionsProvider } from '@/components/submissions/SubmissionsProvider';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootStack } from '@/navigation/RootStack';
 import { createAppServices } from '@/services/appServices';

@@ -9,6 +9,7 @@ import { useListContentStyle } from '@/components/common';
 import { HERO_OVERLAP, HomeHero } from '@/components/home/HomeHero';
 import { ServiceTile } from '@/components/home/ServiceTile';
 import { TipOffCard } from '@/components/home/TipOffCard';
+import { MySubmissionsCard } from '@/components/submissions/MySubmissionsCard';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyles, spacing } from '@/theme';
 
@@ -50,6 +51,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               />
             ))}
           </View>
+          <MySubmissionsCard />
         </View>
       </ScrollView>
     </>
