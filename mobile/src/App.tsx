@@ -11,6 +11,7 @@ import { CrashBoundary } from '@/components/app/CrashBoundary';
 import { ToastHost } from '@/components/app/ToastHost';
 import { UiProviders } from '@/components/app/UiProviders';
 import { ContentSync } from '@/components/content/ContentSync';
+import { ProfileProvider } from '@/components/profile/ProfileProvider';
 import { SubmissionsProvider } from '@/components/submissions/SubmissionsProvider';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootStack } from '@/navigation/RootStack';
@@ -44,15 +45,19 @@ export function App({ adapters, apiUrl }: AppProps) {
       >
         <UiProviders isDark={isDark}>
           <StatusBar style="auto" />
-          <CrashBoundary crashReporter={adapters.crashReporter}>
-            <NavigationContainer
-              ref={services.navigationRef}
-              theme={isDark ? DarkTheme : DefaultTheme}
-            >
-              <RootStack />
-              <ContentSync />
-            </NavigationContainer>
-          </CrashBoundary>
+          <SubmissionsProvider>
+            <ProfileProvider>
+              <CrashBoundary crashReporter={adapters.crashReporter}>
+                <NavigationContainer
+                  ref={services.navigationRef}
+                  theme={isDark ? DarkTheme : DefaultTheme}
+                >
+                  <RootStack />
+                  <ContentSync />
+                </NavigationContainer>
+              </CrashBoundary>
+            </ProfileProvider>
+          </SubmissionsProvider>
           <ToastHost />
         </UiProviders>
       </PersistQueryClientProvider>
