@@ -11,6 +11,7 @@ pub mod observation;
 pub mod openapi;
 pub mod public_cache;
 mod security_headers;
+pub mod staff_auth;
 pub mod upload;
 
 use axum::{

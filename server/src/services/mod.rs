@@ -16,6 +16,5 @@ pub fn spawn_background_tasks(state: &AppState) {
     submissions::spawn_background_tasks(state);
     content::spawn_background_tasks(state);
     push::spawn_background_tasks(state);
-    staff::spawn_background_tasks(state);
     triage::spawn_background_tasks(state);
 }
