@@ -56,6 +56,11 @@ impl CpuPool {
 }
 
 fn run_worker(receiver: &Mutex<Receiver<Job>>) {
+    // Only Linux keeps a nice value per thread.
+    #[cfg(target_os = "linux")]
+    if let Err(error) = rustix::process::nice(5) {
+        tracing::warn!("cannot lower the priority of a worker thread: {error}");
+    }
     while let Some(job) = receive_job(receiver) {
         // A panic drops the job's result sender, which `run_job` reports.
         let _ = catch_unwind(AssertUnwindSafe(job));

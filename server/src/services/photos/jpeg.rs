@@ -4,11 +4,12 @@ use fast_image_resize::{
     PixelType, Resizer,
     images::{Image, ImageRef},
 };
-use image::{
-    DynamicImage, ImageDecoder, RgbImage, codecs::jpeg::JpegDecoder, metadata::Orientation,
-};
+use image::{DynamicImage, RgbImage, metadata::Orientation};
 use jpeg_encoder::{ColorType, Encoder};
-use std::io::Cursor;
+use zune_jpeg::{
+    JpegDecoder,
+    zune_core::{bytestream::ZCursor, colorspace::ColorSpace, options::DecoderOptions},
+};
 
 use crate::error::{ApiError, ApiResult, ErrorCode, FieldErrorCode};
 
@@ -24,9 +25,8 @@ pub fn check_header(input: &[u8]) -> ApiResult<u32> {
             "file is not a JPEG",
         ));
     }
-    let (width, height) = JpegDecoder::new(Cursor::new(input))
-        .map_err(|_| create_corruption_error())?
-        .dimensions();
+    let (width, height) =
+        read_dimensions(&mut create_decoder(input)).ok_or_else(create_corruption_error)?;
     if width * height > MAX_PIXEL_COUNT {
         let mut error = ApiError::invalid_field("file", FieldErrorCode::TooLarge);
         error.detail =
@@ -54,13 +54,35 @@ pub fn reencode_photo<const N: usize>(
     Ok(outputs)
 }
 
+fn create_decoder(input: &[u8]) -> JpegDecoder<ZCursor<&[u8]>> {
+    let options = DecoderOptions::default()
+        .set_strict_mode(false)
+        .set_max_width(u16::MAX.into())
+        .set_max_height(u16::MAX.into())
+        .jpeg_set_out_colorspace(ColorSpace::RGB);
+    let mut decoder = JpegDecoder::new_with_options(ZCursor::new(input), options);
+    // Makes a truncated file an error. Strict mode would also refuse harmless camera quirks.
+    decoder.set_incremental_mode(true);
+    decoder
+}
+
+/// Refuses a height of 0, which defers the real height until after the pixel data.
+fn read_dimensions(decoder: &mut JpegDecoder<ZCursor<&[u8]>>) -> Option<(u32, u32)> {
+    decoder.decode_headers().ok()?;
+    let info = decoder
+        .info()
+        .filter(|info| info.width > 0 && info.height > 0)?;
+    Some((info.width.into(), info.height.into()))
+}
+
 fn decode_image(input: &[u8]) -> Option<(RgbImage, Orientation)> {
-    let mut decoder = JpegDecoder::new(Cursor::new(input)).ok()?;
-    let orientation = decoder.orientation().ok()?;
-    Some((
-        DynamicImage::from_decoder(decoder).ok()?.into_rgb8(),
-        orientation,
-    ))
+    let mut decoder = create_decoder(input);
+    let (width, height) = read_dimensions(&mut decoder)?;
+    let orientation = decoder
+        .exif()
+        .and_then(|exif| Orientation::from_exif_chunk(exif));
+    let image = RgbImage::from_raw(width, height, decoder.decode().ok()?)?;
+    Some((image, orientation.unwrap_or(Orientation::NoTransforms)))
 }
 
 fn scale_image(image: &RgbImage, max_edge: u32) -> ApiResult<RgbImage> {
