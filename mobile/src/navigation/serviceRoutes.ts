@@ -4,6 +4,7 @@ import { AlertListScreen } from '@/screens/alerts/AlertListScreen';
 import { AlertReaderScreen } from '@/screens/alerts/AlertReaderScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { PersonDetailScreen } from '@/screens/people/PersonDetailScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { SocialScreen } from '@/screens/social/SocialScreen';
 import { StationDetailScreen } from '@/screens/stations/StationDetailScreen';
 import { StationFinderScreen } from '@/screens/stations/StationFinderScreen';
@@ -36,4 +37,5 @@ export const serviceRoutes: RouteTable<ServiceParamList> = {
   AlertReader: { component: AlertReaderScreen },
   Ehw: { component: AlertListScreen },
   Social: { component: SocialScreen },
+  Profile: { component: ProfileScreen },
 };
