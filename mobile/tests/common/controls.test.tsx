@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
+
+import { Button, Select, Sheet, Text, TextField } from '@/components/common';
+
+import { renderComponent } from '../support/renderComponent';
+
+const STATIONS = [
+  { value: '1', label: 'Jeppe', description: 'Gauteng' },
+  { value: '2', label: 'Môrreesburg', description: 'Western Cape' },
+];
+
+function openSelect(options = STATIONS) {
+  const onChange = jest.fn();
+  renderComponent(
+    <Select label="Station" isSearchable options={options} value={null} onChange={onChange} />,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Station' }));
+  return onChange;
+}
+
+test('a button that is sending ignores a second tap', () => {
+  const onPress = jest.fn();
+  renderComponent(<Button label="Send" isLoading onPress={onPress} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send', busy: true }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a field’s error replaces its hint and is announced', () => {
+  renderComponent(<TextField label="Phone" hint="For the investigator" error="Enter a number" />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
+  expect(screen.queryByText('For the investigator')).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a number');
+});
+
+test('Android’s Back closes a sheet', () => {
+  const onClose = jest.fn();
+  renderComponent(
+    <Sheet isVisible title="Details" onClose={onClose}>
+      <Text>Content</Text>
+    </Sheet>,
+  );
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('choosing an option reports it and closes the list', () => {
+  const onChange = openSelect();
+
+  fireEvent.press(screen.getByRole('radio', { name: /Jeppe/ }));
+
+  expect(onChange).toHaveBeenCalledWith('1');
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('searching a select ignores letter case, accents and outer spaces', () => {
+  openSelect();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), ' MORREES ');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Môrreesburg, Western Cape');
+});
+
+test('a select with 1,200 options mounts only the first rows', () => {
+  openSelect(
+    Array.from({ length: 1200 }, (_, index) => ({ value: `${index}`, label: `Station ${index}` })),
+  );
+
+  expect(screen.getAllByRole('radio')).toHaveLength(20);
+});
