@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createPushGateway } from '@/adapters/pushGateway';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => {
   const createListenerMock = () => jest.fn(() => ({ remove: jest.fn() }));
   return {

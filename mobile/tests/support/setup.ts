@@ -22,6 +22,13 @@ jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   useReducedMotion: jest.fn(() => true),
 }));
+// A throttled write would outlive its app and land in the storage of the next test.
+jest.mock('@tanstack/query-async-storage-persister', () => ({
+  createAsyncStoragePersister: (options) =>
+    jest
+      .requireActual('@tanstack/query-async-storage-persister')
+      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

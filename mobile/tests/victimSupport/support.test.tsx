@@ -1,9 +1,11 @@
+import { startMemoryServer } from '@qapha/dev/memory-server';
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { HELPLINES } from '@/config/helplines';
 
 import { pressButton, renderApp, setOnline } from '../support';
+import { createAlert } from '../support/publicRecords';
 
 async function openSupportOffline() {
   await setOnline(false);
@@ -43,4 +45,32 @@ describe('Support on a first launch without a network', () => {
       Object.keys(HELPLINES).length,
     );
   });
+});
+
+test('Find victim support opens the finder with its filter set', async () => {
+  const app = await openSupportOffline();
+
+  await pressButton(/Find victim support/);
+
+  expect(app.services.navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'StationFinder',
+    params: { filter: 'victimSupport' },
+  });
+});
+
+test('a page that staff published is added to the bundled help', async () => {
+  const server = await startMemoryServer();
+  server.state.alerts = [
+    createAlert({ module: 'gbv', title: 'Shelters', body: 'Open all night.' }),
+  ];
+  try {
+    await renderApp({ server });
+    await pressButton('Support & GBV');
+
+    await pressButton('Shelters');
+
+    expect(screen.getByText('Open all night.')).toBeOnTheScreen();
+  } finally {
+    await server.stop();
+  }
 });

@@ -69,7 +69,7 @@ export function OptionList<Value extends string>({
           items={matches}
           listMode="FLATLIST"
           dropDownDirection="BOTTOM"
-          style={styles.trigger}
+          props={{ style: styles.trigger }}
           containerStyle={styles.shrinkable}
           dropDownContainerStyle={styles.listContainer}
           flatListProps={{

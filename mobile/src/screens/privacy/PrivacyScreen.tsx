@@ -1,8 +1,9 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ListGroup, ListRow, Screen, SectionLabel, Text } from '@/components/common';
+import { DeleteMyDataDialog } from '@/components/submissions/DeleteMyDataDialog';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -37,6 +38,7 @@ const SECTIONS = [
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { t } = useTranslation('privacy');
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
   return (
     <Screen title={t('title')}>
@@ -68,7 +70,18 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
           icon="lock-outline"
           onPress={() => navigation.navigate('Passcode')}
         />
+        <ListRow
+          title={t('deleteData.title')}
+          subtitle={t('deleteData.subtitle')}
+          icon="delete-outline"
+          tint="red"
+          onPress={() => setIsDeleteDialogVisible(true)}
+        />
       </ListGroup>
+      <DeleteMyDataDialog
+        isVisible={isDeleteDialogVisible}
+        onClose={() => setIsDeleteDialogVisible(false)}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup, ListRow, Screen, Text, TextLink } from '@/components/common';
 import { CallCard } from '@/components/support/CallCard';
 import { HelpSections } from '@/components/support/HelpSections';
+import { PublishedPages } from '@/components/support/PublishedPages';
 import { ReportSheet } from '@/components/support/ReportSheet';
 import { HELPLINES } from '@/config/helplines';
 import type { ScreenProps } from '@/navigation/types';
@@ -65,6 +66,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>) {
         />
       </ListGroup>
       <HelpSections />
+      <PublishedPages />
       <ReportSheet
         isVisible={isReportSheetVisible}
         onClose={() => setIsReportSheetVisible(false)}

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { Modal } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { pressButton, pressHardwareBack, renderApp } from '../support';
+
+async function openSupport() {
+  const app = await renderApp();
+  await pressButton('Support & GBV');
+  return app;
+}
+
+async function openReportForm() {
+  const app = await openSupport();
+  await pressButton(/Report a matter/);
+  await pressButton('Violence at home');
+  await screen.findByRole('button', { name: 'Type of crime, Family violence' });
+  return app;
+}
+
+afterEach(() => useReducedMotion.mockReturnValue(true));
+
+test('Quick exit leaves only Home in the history', async () => {
+  const app = await openReportForm();
+
+  await pressButton('Quick exit');
+
+  expect(app.getRouteNames()).toEqual(['Home']);
+  expect(await pressHardwareBack()).toBe(false);
+});
+
+test('Quick exit gives haptic feedback', async () => {
+  await openSupport();
+
+  await pressButton('Quick exit');
+
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('with animations enabled, Support is unmounted in the same update as the tap', async () => {
+  useReducedMotion.mockReturnValue(false);
+  await openSupport();
+
+  act(() => fireEvent.press(screen.getByRole('button', { name: 'Quick exit' })));
+
+  expect(screen.queryByText('You are not alone.', { includeHiddenElements: true })).toBeNull();
+});
+
+test.each([
+  'Helplines',
+  'StationFinder',
+  'StationDetail',
+  'TipOffForm',
+  'LocationPicker',
+  'Camera',
+  'MySubmissions',
+  'Recover',
+])('%s has Quick exit when opened from Support', async (routeName) => {
+  const app = await openSupport();
+  await app.navigate(routeName, {});
+
+  await pressButton('Quick exit');
+
+  expect(app.getRouteNames()).toEqual(['Home']);
+});
+
+test('a sheet that covers the header has its own Quick exit', async () => {
+  const app = await openReportForm();
+  await pressButton(/Type of crime/);
+
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Quick exit' })));
+
+  expect(app.getRouteNames()).toEqual(['Home']);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a form opened from Home has no Quick exit', async () => {
+  await renderApp();
+
+  await pressButton('Send a tip-off');
+
+  expect(await screen.findByRole('button', { name: 'Type of crime' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Quick exit' })).toBeNull();
+});
