@@ -1,7 +1,7 @@
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
-    handlers::content::{images, public},
+    handlers::content::{alerts, images, people, public, social},
     state::AppState,
 };
 
@@ -15,4 +15,16 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(public::list_social_channels))
         .routes(routes!(images::get_image))
         .routes(routes!(images::get_thumbnail))
+.routes(routes!(images::upload_image))
+.routes(routes!(images::get_staff_image))
+.routes(routes!(images::get_staff_thumbnail))
+.routes(routes!(people::list_staff_people, people::create_person))
+.routes(routes!(people::get_staff_person, people::update_person))
+.routes(routes!(people::set_person_visibility))
+.routes(routes!(alerts::list_staff_alerts, alerts::create_alert))
+.routes(routes!(alerts::get_staff_alert, alerts::update_alert))
+.routes(routes!(alerts::set_alert_visibility))
+.routes(routes!(social::create_social_channel))
+.routes(routes!(social::reorder_social_channels))
+.routes(routes!(social::update_social_channel, social::delete_social_channel))
 }

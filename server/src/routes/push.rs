@@ -1,6 +1,6 @@
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::{handlers::push::profile, state::AppState};
+use crate::{handlers::push::{profile, reach}, state::AppState};
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(
@@ -8,4 +8,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         profile::save_profile,
         profile::delete_profile
     ))
+.routes(routes!(reach::get_push_reach))
 }

@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
 use sea_orm::{
-    ColumnTrait, Condition, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
+    ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
     Select,
     sea_query::{Expr, ExprTrait},
 };
@@ -62,10 +62,10 @@ pub async fn list_staff_alerts(
     Ok(page.map_items(StaffAlert::from))
 }
 
-pub async fn get_staff_alert(reader: &DatabaseConnection, id: Uuid) -> ApiResult<StaffAlert> {
+pub async fn get_staff_alert(connection: &impl ConnectionTrait, id: Uuid) -> ApiResult<StaffAlert> {
     let row = Entity::find_by_id(id)
         .find_also_related(push_job::Entity)
-        .one(reader)
+        .one(connection)
         .await?;
     row.map(StaffAlert::from)
         .ok_or_else(|| ApiError::not_found("alert"))

@@ -1,6 +1,6 @@
 use chrono::NaiveDate;
 use sea_orm::{
-    ColumnTrait, Condition, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
+    ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
     SelectTwoRequired,
     sea_query::{Expr, ExprTrait},
 };
@@ -52,14 +52,13 @@ pub async fn list_people<T: From<(Model, station::Model)>>(
     Ok(page.map_items(T::from))
 }
 
-pub async fn get_person<T: From<(Model, station::Model)>>(
-    reader: &DatabaseConnection,
+pub async fn get_person<T: From<(Model, station::Model)>>(connection: &impl ConnectionTrait,
     scope: Scope,
     id: Uuid,
 ) -> ApiResult<T> {
     let row = select_people(scope)
         .filter(Column::Id.eq(id))
-        .one(reader)
+        .one(connection)
         .await?;
     row.map(T::from)
         .ok_or_else(|| ApiError::not_found("person"))
