@@ -4,9 +4,16 @@ use axum::extract::State;
 use uuid::Uuid;
 
 use crate::{
-    dto::{content::{AlertInput, AlertQuery, ContentVisibility, StaffAlert}, page::Page, submissions::Outcome},
+    dto::{
+        content::{AlertInput, AlertQuery, ContentVisibility, StaffAlert},
+        page::Page,
+        submissions::Outcome,
+    },
     error::ApiResult,
-    http::{extract::{Json, Path, Query}, staff_auth::Publisher},
+    http::{
+        extract::{Json, Path, Query},
+        staff_auth::Publisher,
+    },
     services::content::{alert_publishing, alerts},
     state::AppState,
 };
@@ -20,8 +27,14 @@ use crate::{
     params(AlertQuery),
     responses((status = OK, description = "One page", body = Page<StaffAlert>))
 )]
-pub async fn list_staff_alerts(State(state): State<AppState>, _: Publisher, Query(query): Query<AlertQuery>) -> ApiResult<Json<Page<StaffAlert>>> {
-    alerts::list_staff_alerts(&state.database.reader, &query).await.map(Json)
+pub async fn list_staff_alerts(
+    State(state): State<AppState>,
+    _: Publisher,
+    Query(query): Query<AlertQuery>,
+) -> ApiResult<Json<Page<StaffAlert>>> {
+    alerts::list_staff_alerts(&state.database.reader, &query)
+        .await
+        .map(Json)
 }
 
 /// Read an alert for editing
@@ -33,8 +46,14 @@ pub async fn list_staff_alerts(State(state): State<AppState>, _: Publisher, Quer
     params(("id" = Uuid, Path)),
     responses((status = OK, description = "The alert", body = StaffAlert))
 )]
-pub async fn get_staff_alert(State(state): State<AppState>, _: Publisher, Path(id): Path<Uuid>) -> ApiResult<Json<StaffAlert>> {
-    alerts::get_staff_alert(&state.database.reader, id).await.map(Json)
+pub async fn get_staff_alert(
+    State(state): State<AppState>,
+    _: Publisher,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<StaffAlert>> {
+    alerts::get_staff_alert(&state.database.reader, id)
+        .await
+        .map(Json)
 }
 
 /// Publish an alert
@@ -51,7 +70,11 @@ pub async fn get_staff_alert(State(state): State<AppState>, _: Publisher, Path(i
         (status = OK, description = "A replay", body = StaffAlert),
     )
 )]
-pub async fn create_alert(State(state): State<AppState>, Publisher(staff): Publisher, Json(input): Json<AlertInput>) -> ApiResult<Outcome<StaffAlert>> {
+pub async fn create_alert(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Json(input): Json<AlertInput>,
+) -> ApiResult<Outcome<StaffAlert>> {
     alert_publishing::create_alert(&state, staff.id, input).await
 }
 
@@ -67,8 +90,15 @@ pub async fn create_alert(State(state): State<AppState>, Publisher(staff): Publi
     request_body = AlertInput,
     responses((status = OK, description = "The stored alert", body = StaffAlert))
 )]
-pub async fn update_alert(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>, Json(input): Json<AlertInput>) -> ApiResult<Json<StaffAlert>> {
-    alert_publishing::update_alert(&state, staff.id, id, input).await.map(Json)
+pub async fn update_alert(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+    Json(input): Json<AlertInput>,
+) -> ApiResult<Json<StaffAlert>> {
+    alert_publishing::update_alert(&state, staff.id, id, input)
+        .await
+        .map(Json)
 }
 
 /// Withdraw an alert, or publish a withdrawn one again
@@ -81,6 +111,13 @@ pub async fn update_alert(State(state): State<AppState>, Publisher(staff): Publi
     request_body = ContentVisibility,
     responses((status = OK, description = "The stored alert", body = StaffAlert))
 )]
-pub async fn set_alert_visibility(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>, Json(visibility): Json<ContentVisibility>) -> ApiResult<Json<StaffAlert>> {
-    alert_publishing::set_alert_visibility(&state, staff.id, id, visibility.active).await.map(Json)
+pub async fn set_alert_visibility(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+    Json(visibility): Json<ContentVisibility>,
+) -> ApiResult<Json<StaffAlert>> {
+    alert_publishing::set_alert_visibility(&state, staff.id, id, visibility.active)
+        .await
+        .map(Json)
 }

@@ -8,7 +8,11 @@ use uuid::Uuid;
 use crate::{
     dto::content::{ImageSize, UploadedImage},
     error::ApiResult,
-    http::{extract::{Json, Path}, staff_auth::Publisher, upload::{FileForm, FileUpload}},
+    http::{
+        extract::{Json, Path},
+        staff_auth::Publisher,
+        upload::{FileForm, FileUpload},
+    },
     services::content::{Scope, images},
     state::AppState,
 };
@@ -55,7 +59,11 @@ pub async fn get_thumbnail(
     request_body(content = FileForm, content_type = "multipart/form-data"),
     responses((status = CREATED, description = "Stored", body = UploadedImage))
 )]
-pub async fn upload_image(State(state): State<AppState>, _: Publisher, upload: FileUpload) -> ApiResult<(StatusCode, Json<UploadedImage>)> {
+pub async fn upload_image(
+    State(state): State<AppState>,
+    _: Publisher,
+    upload: FileUpload,
+) -> ApiResult<(StatusCode, Json<UploadedImage>)> {
     let image = images::store_image(&state, upload).await?;
     Ok((StatusCode::CREATED, Json(image)))
 }
@@ -69,7 +77,11 @@ pub async fn upload_image(State(state): State<AppState>, _: Publisher, upload: F
     params(("id" = Uuid, Path)),
     responses((status = OK, description = "The JPEG", content_type = "image/jpeg"))
 )]
-pub async fn get_staff_image(State(state): State<AppState>, _: Publisher, Path(id): Path<Uuid>) -> ApiResult<Response> {
+pub async fn get_staff_image(
+    State(state): State<AppState>,
+    _: Publisher,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Response> {
     respond_with_image(&state, Scope::Staff, id, ImageSize::Full).await
 }
 
@@ -82,7 +94,11 @@ pub async fn get_staff_image(State(state): State<AppState>, _: Publisher, Path(i
     params(("id" = Uuid, Path)),
     responses((status = OK, description = "The JPEG", content_type = "image/jpeg"))
 )]
-pub async fn get_staff_thumbnail(State(state): State<AppState>, _: Publisher, Path(id): Path<Uuid>) -> ApiResult<Response> {
+pub async fn get_staff_thumbnail(
+    State(state): State<AppState>,
+    _: Publisher,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Response> {
     respond_with_image(&state, Scope::Staff, id, ImageSize::Thumbnail).await
 }
 

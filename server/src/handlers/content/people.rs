@@ -4,9 +4,16 @@ use axum::extract::State;
 use uuid::Uuid;
 
 use crate::{
-    dto::{content::{ContentVisibility, PeopleQuery, PersonInput, StaffPerson}, page::Page, submissions::Outcome},
+    dto::{
+        content::{ContentVisibility, PeopleQuery, PersonInput, StaffPerson},
+        page::Page,
+        submissions::Outcome,
+    },
     error::ApiResult,
-    http::{extract::{Json, Path, Query}, staff_auth::Publisher},
+    http::{
+        extract::{Json, Path, Query},
+        staff_auth::Publisher,
+    },
     services::content::{Scope, people, person_publishing},
     state::AppState,
 };
@@ -20,8 +27,14 @@ use crate::{
     params(PeopleQuery),
     responses((status = OK, description = "One page", body = Page<StaffPerson>))
 )]
-pub async fn list_staff_people(State(state): State<AppState>, _: Publisher, Query(query): Query<PeopleQuery>) -> ApiResult<Json<Page<StaffPerson>>> {
-    people::list_people(&state.database.reader, Scope::Staff, &query).await.map(Json)
+pub async fn list_staff_people(
+    State(state): State<AppState>,
+    _: Publisher,
+    Query(query): Query<PeopleQuery>,
+) -> ApiResult<Json<Page<StaffPerson>>> {
+    people::list_people(&state.database.reader, Scope::Staff, &query)
+        .await
+        .map(Json)
 }
 
 /// Read a person for editing
@@ -33,8 +46,14 @@ pub async fn list_staff_people(State(state): State<AppState>, _: Publisher, Quer
     params(("id" = Uuid, Path)),
     responses((status = OK, description = "The person", body = StaffPerson))
 )]
-pub async fn get_staff_person(State(state): State<AppState>, _: Publisher, Path(id): Path<Uuid>) -> ApiResult<Json<StaffPerson>> {
-    people::get_person(&state.database.reader, Scope::Staff, id).await.map(Json)
+pub async fn get_staff_person(
+    State(state): State<AppState>,
+    _: Publisher,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<StaffPerson>> {
+    people::get_person(&state.database.reader, Scope::Staff, id)
+        .await
+        .map(Json)
 }
 
 /// Publish a person
@@ -51,7 +70,11 @@ pub async fn get_staff_person(State(state): State<AppState>, _: Publisher, Path(
         (status = OK, description = "A replay", body = StaffPerson),
     )
 )]
-pub async fn create_person(State(state): State<AppState>, Publisher(staff): Publisher, Json(input): Json<PersonInput>) -> ApiResult<Outcome<StaffPerson>> {
+pub async fn create_person(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Json(input): Json<PersonInput>,
+) -> ApiResult<Outcome<StaffPerson>> {
     person_publishing::create_person(&state, staff.id, input).await
 }
 
@@ -67,8 +90,15 @@ pub async fn create_person(State(state): State<AppState>, Publisher(staff): Publ
     request_body = PersonInput,
     responses((status = OK, description = "The stored person", body = StaffPerson))
 )]
-pub async fn update_person(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>, Json(input): Json<PersonInput>) -> ApiResult<Json<StaffPerson>> {
-    person_publishing::update_person(&state, staff.id, id, input).await.map(Json)
+pub async fn update_person(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+    Json(input): Json<PersonInput>,
+) -> ApiResult<Json<StaffPerson>> {
+    person_publishing::update_person(&state, staff.id, id, input)
+        .await
+        .map(Json)
 }
 
 /// Withdraw a person, or publish a withdrawn one again
@@ -81,6 +111,13 @@ pub async fn update_person(State(state): State<AppState>, Publisher(staff): Publ
     request_body = ContentVisibility,
     responses((status = OK, description = "The stored person", body = StaffPerson))
 )]
-pub async fn set_person_visibility(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>, Json(visibility): Json<ContentVisibility>) -> ApiResult<Json<StaffPerson>> {
-    person_publishing::set_person_visibility(&state, staff.id, id, visibility.active).await.map(Json)
+pub async fn set_person_visibility(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+    Json(visibility): Json<ContentVisibility>,
+) -> ApiResult<Json<StaffPerson>> {
+    person_publishing::set_person_visibility(&state, staff.id, id, visibility.active)
+        .await
+        .map(Json)
 }

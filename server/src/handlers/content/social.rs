@@ -6,7 +6,10 @@ use uuid::Uuid;
 use crate::{
     dto::content::{SocialChannel, SocialChannelInput, SocialChannelOrder},
     error::ApiResult,
-    http::{extract::{Json, Path}, staff_auth::Publisher},
+    http::{
+        extract::{Json, Path},
+        staff_auth::Publisher,
+    },
     services::content::social,
     state::AppState,
 };
@@ -20,7 +23,11 @@ use crate::{
     request_body = SocialChannelInput,
     responses((status = CREATED, description = "Published", body = SocialChannel))
 )]
-pub async fn create_social_channel(State(state): State<AppState>, Publisher(staff): Publisher, Json(input): Json<SocialChannelInput>) -> ApiResult<(StatusCode, Json<SocialChannel>)> {
+pub async fn create_social_channel(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Json(input): Json<SocialChannelInput>,
+) -> ApiResult<(StatusCode, Json<SocialChannel>)> {
     let channel = social::create_channel(&state, staff.id, input).await?;
     Ok((StatusCode::CREATED, Json(channel)))
 }
@@ -35,8 +42,15 @@ pub async fn create_social_channel(State(state): State<AppState>, Publisher(staf
     request_body = SocialChannelInput,
     responses((status = OK, description = "The stored channel", body = SocialChannel))
 )]
-pub async fn update_social_channel(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>, Json(input): Json<SocialChannelInput>) -> ApiResult<Json<SocialChannel>> {
-    social::update_channel(&state, staff.id, id, input).await.map(Json)
+pub async fn update_social_channel(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+    Json(input): Json<SocialChannelInput>,
+) -> ApiResult<Json<SocialChannel>> {
+    social::update_channel(&state, staff.id, id, input)
+        .await
+        .map(Json)
 }
 
 /// Delete a social channel
@@ -48,7 +62,11 @@ pub async fn update_social_channel(State(state): State<AppState>, Publisher(staf
     params(("id" = Uuid, Path)),
     responses((status = NO_CONTENT, description = "Deleted"))
 )]
-pub async fn delete_social_channel(State(state): State<AppState>, Publisher(staff): Publisher, Path(id): Path<Uuid>) -> ApiResult<StatusCode> {
+pub async fn delete_social_channel(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
     social::delete_channel(&state, staff.id, id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
@@ -64,7 +82,11 @@ pub async fn delete_social_channel(State(state): State<AppState>, Publisher(staf
     request_body = SocialChannelOrder,
     responses((status = NO_CONTENT, description = "Stored"))
 )]
-pub async fn reorder_social_channels(State(state): State<AppState>, Publisher(staff): Publisher, Json(order): Json<SocialChannelOrder>) -> ApiResult<StatusCode> {
+pub async fn reorder_social_channels(
+    State(state): State<AppState>,
+    Publisher(staff): Publisher,
+    Json(order): Json<SocialChannelOrder>,
+) -> ApiResult<StatusCode> {
     social::reorder_channels(&state, staff.id, &order.ids).await?;
     Ok(StatusCode::NO_CONTENT)
 }

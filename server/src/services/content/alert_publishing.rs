@@ -58,7 +58,9 @@ pub async fn create_alert(
     let transaction = state.database.begin_write().await?;
     if let Some(stored) = Entity::find_by_id(alert.id).one(&transaction).await? {
         check_replay(&replace_content(&stored, alert), &stored)?;
-        return get_staff_alert(&transaction, stored.id).await.map(Outcome::Replayed);
+        return get_staff_alert(&transaction, stored.id)
+            .await
+            .map(Outcome::Replayed);
     }
     check_image_exists(&transaction, alert.image_id).await?;
     let alert = alert.into_active_model().insert(&transaction).await?;
@@ -84,7 +86,11 @@ pub async fn update_alert(
         check_version(input.version, stored.version)?;
         check_image_exists(&transaction, alert.image_id).await?;
         alert.version += 1;
-        alert = alert.into_active_model().reset_all().update(&transaction).await?;
+        alert = alert
+            .into_active_model()
+            .reset_all()
+            .update(&transaction)
+            .await?;
         record_change(&transaction, staff_id, AuditAction::ContentChanged, &alert).await?;
     }
     commit_alert(state, transaction, staff_id, &alert, recipient_count).await
@@ -101,9 +107,19 @@ pub async fn set_alert_visibility(
     let mut alert = find_alert(&transaction, id).await?;
     if alert.active != active {
         alert.active = active;
-        alert = alert.into_active_model().reset_all().update(&transaction).await?;
+        alert = alert
+            .into_active_model()
+            .reset_all()
+            .update(&transaction)
+            .await?;
         outbox::finish_job(&transaction, id, PushStatus::Cancelled).await?;
-        record_change(&transaction, staff_id, get_visibility_action(active), &alert).await?;
+        record_change(
+            &transaction,
+            staff_id,
+            get_visibility_action(active),
+            &alert,
+        )
+        .await?;
     }
     commit_alert(state, transaction, staff_id, &alert, None).await
 }

@@ -69,8 +69,12 @@ pub async fn read_image(
 pub async fn delete_unused_images(database: &Database, now: DateTime<Utc>) -> ApiResult<()> {
     Entity::delete_many()
         .filter(Column::UploadedAt.lt(now - UNUSED_IMAGE_LIFETIME))
-        .filter(Column::Id.not_in_subquery(select_image_ids::<person::Entity>(person::Column::ImageId)))
-        .filter(Column::Id.not_in_subquery(select_image_ids::<alert::Entity>(alert::Column::ImageId)))
+        .filter(
+            Column::Id.not_in_subquery(select_image_ids::<person::Entity>(person::Column::ImageId)),
+        )
+        .filter(
+            Column::Id.not_in_subquery(select_image_ids::<alert::Entity>(alert::Column::ImageId)),
+        )
         .exec(&database.writer)
         .await?;
     Ok(())
@@ -90,7 +94,11 @@ pub(super) async fn check_image_exists(
 
 /// Excludes nulls, with which `NOT IN` would match no row.
 fn select_image_ids<E: EntityTrait>(column: E::Column) -> SelectStatement {
-    E::find().select_only().column(column).filter(column.is_not_null()).into_query()
+    E::find()
+        .select_only()
+        .column(column)
+        .filter(column.is_not_null())
+        .into_query()
 }
 
 async fn is_image_visible(reader: &DatabaseConnection, id: Uuid) -> Result<bool, DbErr> {

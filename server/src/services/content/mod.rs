@@ -34,7 +34,9 @@ pub struct Expiring<T> {
 }
 
 pub fn spawn_background_tasks(state: &AppState) {
-    state.spawn_periodic_task("image cleanup", IMAGE_CLEANUP_INTERVAL, |state| async move {
-        images::delete_unused_images(&state.database, Utc::now()).await
-    });
+    state.spawn_periodic_task(
+        "image cleanup",
+        IMAGE_CLEANUP_INTERVAL,
+        |state| async move { images::delete_unused_images(&state.database, Utc::now()).await },
+    );
 }

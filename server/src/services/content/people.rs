@@ -1,7 +1,7 @@
 use chrono::NaiveDate;
 use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
-    SelectTwoRequired,
+    ColumnTrait, Condition, ConnectionTrait, DatabaseConnection, EntityTrait, QueryFilter,
+    QueryOrder, QuerySelect, SelectTwoRequired,
     sea_query::{Expr, ExprTrait},
 };
 use uuid::Uuid;
@@ -52,7 +52,8 @@ pub async fn list_people<T: From<(Model, station::Model)>>(
     Ok(page.map_items(T::from))
 }
 
-pub async fn get_person<T: From<(Model, station::Model)>>(connection: &impl ConnectionTrait,
+pub async fn get_person<T: From<(Model, station::Model)>>(
+    connection: &impl ConnectionTrait,
     scope: Scope,
     id: Uuid,
 ) -> ApiResult<T> {

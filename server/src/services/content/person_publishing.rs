@@ -51,12 +51,16 @@ pub async fn create_person(
     let transaction = state.database.begin_write().await?;
     if let Some(stored) = Entity::find_by_id(person.id).one(&transaction).await? {
         check_replay(&replace_content(&stored, person), &stored)?;
-        return get_person(&transaction, Scope::Staff, stored.id).await.map(Outcome::Replayed);
+        return get_person(&transaction, Scope::Staff, stored.id)
+            .await
+            .map(Outcome::Replayed);
     }
     check_references(&transaction, &person).await?;
     let person = person.into_active_model().insert(&transaction).await?;
     record_change(&transaction, staff_id, AuditAction::ContentCreated, &person).await?;
-    commit_person(state, transaction, person.id).await.map(Outcome::Created)
+    commit_person(state, transaction, person.id)
+        .await
+        .map(Outcome::Created)
 }
 
 pub async fn update_person(
@@ -74,7 +78,11 @@ pub async fn update_person(
         check_references(&transaction, &person).await?;
         person.version += 1;
         record_change(&transaction, staff_id, AuditAction::ContentChanged, &person).await?;
-        person.into_active_model().reset_all().update(&transaction).await?;
+        person
+            .into_active_model()
+            .reset_all()
+            .update(&transaction)
+            .await?;
     }
     commit_person(state, transaction, id).await
 }
@@ -89,8 +97,18 @@ pub async fn set_person_visibility(
     let mut person = find_person(&transaction, id).await?;
     if person.active != active {
         person.active = active;
-        record_change(&transaction, staff_id, get_visibility_action(active), &person).await?;
-        person.into_active_model().reset_all().update(&transaction).await?;
+        record_change(
+            &transaction,
+            staff_id,
+            get_visibility_action(active),
+            &person,
+        )
+        .await?;
+        person
+            .into_active_model()
+            .reset_all()
+            .update(&transaction)
+            .await?;
     }
     commit_person(state, transaction, id).await
 }
@@ -113,7 +131,10 @@ async fn find_person(transaction: &DatabaseTransaction, id: Uuid) -> ApiResult<M
 async fn check_references(transaction: &DatabaseTransaction, person: &Model) -> ApiResult<()> {
     let station = station::Entity::find_by_id(person.station_id);
     if !station.exists(transaction).await? {
-        return Err(ApiError::invalid_field("stationId", FieldErrorCode::NotFound));
+        return Err(ApiError::invalid_field(
+            "stationId",
+            FieldErrorCode::NotFound,
+        ));
     }
     check_image_exists(transaction, Some(person.image_id)).await
 }
@@ -131,8 +152,11 @@ fn replace_content(stored: &Model, content: Model) -> Model {
 fn validate_person(input: &PersonInput) -> ApiResult<Model> {
     let mut validator = Validator::default();
     let name = validator.check_optional_text("name", input.name.as_deref(), MAX_NAME_LENGTH);
-    let age_or_description =
-        validator.check_text("ageOrDescription", &input.age_or_description, 1..=MAX_DESCRIPTION_LENGTH);
+    let age_or_description = validator.check_text(
+        "ageOrDescription",
+        &input.age_or_description,
+        1..=MAX_DESCRIPTION_LENGTH,
+    );
     let case_number =
         validator.check_text("caseNumber", &input.case_number, 1..=MAX_CASE_NUMBER_LENGTH);
     let is_past_date = input.date_reported <= get_current_date();

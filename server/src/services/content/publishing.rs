@@ -55,7 +55,10 @@ pub fn check_replay<T: PartialEq>(requested: &T, stored: &T) -> ApiResult<()> {
     if requested == stored {
         return Ok(());
     }
-    Err(ApiError::new(ErrorCode::IdConflict, "id is already published with different content"))
+    Err(ApiError::new(
+        ErrorCode::IdConflict,
+        "id is already published with different content",
+    ))
 }
 
 /// Dates are stored as text, which sorts chronologically only for four-digit years.

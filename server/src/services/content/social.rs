@@ -55,8 +55,17 @@ pub async fn create_channel(
         handle_url: Set(input.handle_url),
         position: Set(last_channel.map_or(0, |channel| channel.position + 1)),
     };
-    let channel = channel.insert(&transaction).await.map_err(convert_write_error)?;
-    record_change(&transaction, staff_id, AuditAction::ContentCreated, &channel).await?;
+    let channel = channel
+        .insert(&transaction)
+        .await
+        .map_err(convert_write_error)?;
+    record_change(
+        &transaction,
+        staff_id,
+        AuditAction::ContentCreated,
+        &channel,
+    )
+    .await?;
     state.public_cache.commit(transaction).await?;
     Ok(channel.into())
 }
@@ -74,8 +83,17 @@ pub async fn update_channel(
         handle_url: Set(input.handle_url),
         ..find_channel(&transaction, id).await?.into_active_model()
     };
-    let channel = channel.update(&transaction).await.map_err(convert_write_error)?;
-    record_change(&transaction, staff_id, AuditAction::ContentChanged, &channel).await?;
+    let channel = channel
+        .update(&transaction)
+        .await
+        .map_err(convert_write_error)?;
+    record_change(
+        &transaction,
+        staff_id,
+        AuditAction::ContentChanged,
+        &channel,
+    )
+    .await?;
     state.public_cache.commit(transaction).await?;
     Ok(channel.into())
 }
@@ -84,7 +102,13 @@ pub async fn delete_channel(state: &AppState, staff_id: Uuid, id: Uuid) -> ApiRe
     let transaction = state.database.begin_write().await?;
     let channel = find_channel(&transaction, id).await?;
     Entity::delete_by_id(id).exec(&transaction).await?;
-    record_change(&transaction, staff_id, AuditAction::ContentWithdrawn, &channel).await?;
+    record_change(
+        &transaction,
+        staff_id,
+        AuditAction::ContentWithdrawn,
+        &channel,
+    )
+    .await?;
     Ok(state.public_cache.commit(transaction).await?)
 }
 
@@ -92,7 +116,9 @@ pub async fn reorder_channels(state: &AppState, staff_id: Uuid, ids: &[Uuid]) ->
     let transaction = state.database.begin_write().await?;
     let channels = load_channels(&transaction).await?;
     let requested_ids: HashSet<_> = ids.iter().collect();
-    let has_every_channel = channels.iter().all(|channel| requested_ids.contains(&channel.id));
+    let has_every_channel = channels
+        .iter()
+        .all(|channel| requested_ids.contains(&channel.id));
     if ids.len() != channels.len() || !has_every_channel {
         let detail = "ids must list each stored channel exactly once";
         return Err(ApiError::new(ErrorCode::VersionConflict, detail));
@@ -113,7 +139,10 @@ pub async fn reorder_channels(state: &AppState, staff_id: Uuid, ids: &[Uuid]) ->
 }
 
 async fn load_channels(connection: &impl ConnectionTrait) -> Result<Vec<Model>, DbErr> {
-    Entity::find().order_by_asc(Column::Position).all(connection).await
+    Entity::find()
+        .order_by_asc(Column::Position)
+        .all(connection)
+        .await
 }
 
 async fn find_channel(connection: &impl ConnectionTrait, id: Uuid) -> ApiResult<Model> {

@@ -1,1 +1,5 @@
-
+mod audience;
+mod fixtures;
+mod outbox;
+mod payloads;
+mod profile;
