@@ -1,7 +1,7 @@
 import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, SectionLabel } from '@/components/common';
+import { Banner, Button, SectionLabel } from '@/components/common';
 import { IncidentDateField } from '@/components/complaint/IncidentDateField';
 import { StationField } from '@/components/complaint/StationField';
 import { ContactFields } from '@/components/forms/ContactFields';

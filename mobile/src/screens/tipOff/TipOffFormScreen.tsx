@@ -1,7 +1,7 @@
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ListGroup, SectionLabel } from '@/components/common';
+import { Banner, ListGroup, SectionLabel } from '@/components/common';
 import { DescriptionField } from '@/components/forms/DescriptionField';
 import { FormNotices } from '@/components/forms/FormNotices';
 import { FormSelect } from '@/components/forms/FormSelect';
