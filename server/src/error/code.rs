@@ -38,8 +38,6 @@ pub enum ErrorCode {
 
     // Import
     UnreadableFile,
-    UnknownLayout,
-    InvalidRows,
     ImportInProgress,
 
     // Content and push
@@ -76,9 +74,7 @@ impl ErrorCode {
             | Self::LastAdmin
             | Self::VersionConflict => StatusCode::CONFLICT,
 
-            Self::UnreadableFile | Self::UnknownLayout | Self::InvalidRows => {
-                StatusCode::UNPROCESSABLE_ENTITY
-            }
+            Self::UnreadableFile => StatusCode::UNPROCESSABLE_ENTITY,
             Self::ImportInProgress => StatusCode::CONFLICT,
 
             Self::PushNotConfigured => StatusCode::CONFLICT,

@@ -1,1 +1,5 @@
+mod job;
+mod mapping;
+mod report;
 
+pub use self::{job::*, mapping::*, report::*};

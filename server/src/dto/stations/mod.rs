@@ -76,3 +76,55 @@ pub struct StationFilter {
     /// `victimSupport` also matches any facility with `hasVictimSupport`.
     pub kind: Option<StationKind>,
 }
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StaffStation {
+    #[serde(flatten)]
+    pub station: Station,
+    pub is_retired: bool,
+}
+
+impl From<station::Model> for StaffStation {
+    fn from(station: station::Model) -> Self {
+        Self {
+            is_retired: station.is_retired,
+            station: station.into(),
+        }
+    }
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+pub struct StaffStationFilter {
+    /// Words of the name or address.
+    #[param(max_length = 100)]
+    pub q: Option<String>,
+    pub province: Option<Province>,
+    /// Lists the retired stations in place of the others.
+    pub is_retired: Option<bool>,
+    pub cursor: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StationInput {
+    pub name: String,
+    pub kind: StationKind,
+    pub province: Province,
+    pub address: Option<String>,
+    pub lat: f64,
+    pub lng: f64,
+    /// As people type them; stored in E.164.
+    pub phones: Vec<String>,
+    pub hours: Option<String>,
+    pub services: Vec<String>,
+    pub has_victim_support: bool,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StationRetirement {
+    pub is_retired: bool,
+}

@@ -4,6 +4,9 @@ use utoipa::{IntoParams, ToSchema};
 
 use crate::entities::{province::Province, stats::RegionLevel};
 
+/// Above South Africa's population, so a larger number is no count of crimes.
+pub const MAX_COUNT_VALUE: u32 = 100_000_000;
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CrimeStat {
@@ -70,4 +73,18 @@ pub struct SeriesFilter {
     /// Required unless `regionLevel` is `national`.
     pub region: Option<String>,
     pub category: String,
+}
+
+/// Sets one count of a region that has statistics.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StatCorrection {
+    pub region_level: RegionLevel,
+    /// Required unless `regionLevel` is `national`.
+    pub region: Option<String>,
+    pub category: String,
+    pub period: String,
+    pub count: u32,
+    pub source: String,
+    pub published_at: NaiveDate,
 }

@@ -1,1 +1,2 @@
 pub mod directory;
+pub mod editing;

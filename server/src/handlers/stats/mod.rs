@@ -1,1 +1,2 @@
+pub mod correction;
 pub mod series;

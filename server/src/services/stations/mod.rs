@@ -1,2 +1,4 @@
 pub mod directory;
+pub mod editing;
 pub mod names;
+pub mod rules;

@@ -60,6 +60,33 @@ pub fn split_province_suffix(name: &str) -> (&str, Option<Province>) {
         .unwrap_or((name, None))
 }
 
+/// Removes SQL-style quoting (`'Simon''S Town'`) and capitalises a name written in one case.
+pub fn format_station_name(text: &str) -> String {
+    let text = collapse_whitespace(text);
+    match text
+        .strip_prefix('\'')
+        .and_then(|rest| rest.strip_suffix('\''))
+    {
+        Some(quoted) => to_title_case(&quoted.replace("''", "'")),
+        None if text == text.to_lowercase() || text == text.to_uppercase() => to_title_case(&text),
+        None => text,
+    }
+}
+
+fn to_title_case(text: &str) -> String {
+    let mut title = String::with_capacity(text.len());
+    let mut is_word_start = true;
+    for character in text.chars() {
+        if is_word_start {
+            title.extend(character.to_uppercase());
+        } else {
+            title.extend(character.to_lowercase());
+        }
+        is_word_start = matches!(character, ' ' | '-' | '(' | '/' | '.');
+    }
+    title
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
@@ -93,5 +120,24 @@ mod tests {
             ("Karee (C)", Some(Province::NorthernCape))
         );
         assert_eq!(split_province_suffix("Karee (C)"), ("Karee (C)", None));
+    }
+
+    #[test]
+    fn station_name_in_one_case_is_capitalised() {
+        assert_eq!(
+            format_station_name("miller's  drift-east(c)"),
+            "Miller's Drift-East(C)"
+        );
+        assert_eq!(format_station_name("KAREE WEST"), "Karee West");
+    }
+
+    #[test]
+    fn station_name_in_mixed_case_is_kept() {
+        assert_eq!(format_station_name("KwaNdlovu CBD"), "KwaNdlovu CBD");
+    }
+
+    #[test]
+    fn sql_quoting_is_removed_from_a_station_name() {
+        assert_eq!(format_station_name("'Miller''S Drift'"), "Miller's Drift");
     }
 }

@@ -1,4 +1,11 @@
+pub mod catalog;
 pub mod category;
+pub mod correction;
+pub mod dataset;
 pub mod period;
+pub mod plan;
+pub mod publication;
 pub mod region;
+pub mod revision;
 pub mod series;
+pub mod sums;

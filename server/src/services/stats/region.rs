@@ -2,7 +2,7 @@
 
 use crate::{
     entities::{province::Province, stats::RegionLevel},
-    services::stations::names::{collapse_whitespace, to_name_key},
+    services::stations::names::to_name_key,
 };
 
 const COUNTRY_NAME: &str = "South Africa";
@@ -41,7 +41,7 @@ impl Region {
     }
 
     pub fn for_station(name: &str, province: Option<Province>) -> Self {
-        Self::new(RegionLevel::Station, format_station_name(name), province)
+        Self::new(RegionLevel::Station, name.to_owned(), province)
     }
 
     fn new(level: RegionLevel, name: String, province: Option<Province>) -> Self {
@@ -56,55 +56,4 @@ impl Region {
 
 pub fn is_country_name(text: &str) -> bool {
     COUNTRY_KEYS.contains(&to_name_key(text).as_str())
-}
-
-/// Removes SQL-style quoting (`'Simon''S Town'`) and capitalises a name written in one case.
-fn format_station_name(text: &str) -> String {
-    let text = collapse_whitespace(text);
-    match text
-        .strip_prefix('\'')
-        .and_then(|rest| rest.strip_suffix('\''))
-    {
-        Some(quoted) => to_title_case(&quoted.replace("''", "'")),
-        None if text == text.to_lowercase() || text == text.to_uppercase() => to_title_case(&text),
-        None => text,
-    }
-}
-
-fn to_title_case(text: &str) -> String {
-    let mut title = String::with_capacity(text.len());
-    let mut is_word_start = true;
-    for character in text.chars() {
-        if is_word_start {
-            title.extend(character.to_uppercase());
-        } else {
-            title.extend(character.to_lowercase());
-        }
-        is_word_start = matches!(character, ' ' | '-' | '(' | '/' | '.');
-    }
-    title
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    #[test]
-    fn station_name_in_one_case_is_capitalised() {
-        assert_eq!(
-            format_station_name("miller's  drift-east(c)"),
-            "Miller's Drift-East(C)"
-        );
-        assert_eq!(format_station_name("KAREE WEST"), "Karee West");
-    }
-
-    #[test]
-    fn station_name_in_mixed_case_is_kept() {
-        assert_eq!(format_station_name("KwaNdlovu CBD"), "KwaNdlovu CBD");
-    }
-
-    #[test]
-    fn sql_quoting_is_removed_from_a_station_name() {
-        assert_eq!(format_station_name("'Miller''S Drift'"), "Miller's Drift");
-    }
 }

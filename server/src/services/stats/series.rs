@@ -170,3 +170,14 @@ pub async fn load_series(
     });
     Ok(Page::from_items(items.collect()))
 }
+
+/// Parses a `CrimeStat` id into its region id, category id and period.
+pub(super) fn parse_count_id(id: &str) -> Option<(i64, i64, Period)> {
+    let (region_id, remainder) = id.split_once('-')?;
+    let (category_id, period) = remainder.split_once('-')?;
+    Some((
+        region_id.parse().ok()?,
+        category_id.parse().ok()?,
+        Period(period.parse().ok()?),
+    ))
+}
