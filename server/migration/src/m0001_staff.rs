@@ -18,12 +18,15 @@ impl MigrationTrait for Migration {
         manager.create_table(define_member_table()).await?;
         manager.create_table(define_session_table()).await?;
         manager.create_table(define_audit_table()).await?;
-        for column in ["actor_id", "action", "target"] {
-            let index = Index::create()
-                .name(format!("audit_entry_by_{column}"))
-                .table("audit_entry")
-                .col(column)
-                .take();
+        let indexes = [
+            define_audit_index("actor_id"),
+            define_audit_index("action"),
+            define_audit_index("target")
+                .col("actor_id")
+                .col("action")
+                .take(),
+        ];
+        for index in indexes {
             manager.create_index(index).await?;
         }
         let connection = manager.get_connection();
@@ -79,5 +82,13 @@ fn define_audit_table() -> TableCreateStatement {
                 .from_col("actor_id")
                 .to("staff_member", "id"),
         )
+        .take()
+}
+
+fn define_audit_index(first_column: &'static str) -> IndexCreateStatement {
+    Index::create()
+        .name(format!("audit_entry_by_{first_column}"))
+        .table("audit_entry")
+        .col(first_column)
         .take()
 }

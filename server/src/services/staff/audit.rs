@@ -23,8 +23,12 @@ impl AuditEvent {
         self
     }
 
-    pub fn with_detail(mut self, detail: impl Into<String>) -> Self {
-        self.0.detail = Set(Some(detail.into()));
+    pub fn with_detail(self, detail: impl Into<String>) -> Self {
+        self.with_optional_detail(Some(detail.into()))
+    }
+
+    pub fn with_optional_detail(mut self, detail: Option<String>) -> Self {
+        self.0.detail = Set(detail);
         self
     }
 }

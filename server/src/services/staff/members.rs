@@ -21,6 +21,7 @@ use crate::{
         staff_member::{self, Column, RecoveryCodeHashes},
     },
     error::{ApiError, ApiResult, ErrorCode},
+    services::triage::assignment::release_assignments,
     state::AppState,
     validation::Validator,
 };
@@ -124,6 +125,7 @@ pub async fn change_member(
     if member.is_disabled {
         end_sessions(&transaction, id, None).await?;
     }
+    release_assignments(&transaction, admin_id, &member).await?;
     let event = AuditEvent::new(Some(admin_id), AuditAction::StaffChanged)
         .with_target(&member.email)
         .with_detail(describe_changes(&previous, &member));
