@@ -15,7 +15,7 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 
 export function createQueryClient(): QueryClient {
   const onError = (error: Error) => {
-    if (hasProblemCode(error, 'unauthenticated')) storeSession(queryClient, null);
+    if (hasProblemCode(error, 'unauthorized')) storeSession(queryClient, null);
   };
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({ onError }),

@@ -26,7 +26,7 @@ async function fetchSession(): Promise<StaffSession | null> {
   try {
     return await unwrapResponse(api.GET('/staff/sessions/current'));
   } catch (error) {
-    if (hasProblemCode(error, 'unauthenticated')) return null;
+    if (hasProblemCode(error, 'unauthorized')) return null;
     throw error;
   }
 }

@@ -15,8 +15,8 @@ beforeEach(() => {
   queryClient.setQueryData(RECORD_KEY, 'Citizen text');
 });
 
-test('an unauthenticated response ends the session and clears the cache', async () => {
-  const error = new ApiError(401, { code: 'unauthenticated' });
+test('an unauthorized response ends the session and clears the cache', async () => {
+  const error = new ApiError(401, { code: 'unauthorized' });
 
   await queryClient.prefetchQuery({ queryKey: ['inbox'], queryFn: () => Promise.reject(error) });
 

@@ -1,4 +1,4 @@
-import { Group, Paper, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import {
   mdiClockFast,
   mdiFolderOpenOutline,
@@ -7,8 +7,7 @@ import {
 } from '@mdi/js';
 import type { Overview } from '@qapha/api-types';
 
-import { Icon } from '@/components/common/Icon';
-import type { Tint } from '@/theme/colors';
+import { TotalCard } from '@/components/common/TotalCard';
 import { formatDuration } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
 
@@ -55,33 +54,4 @@ export function OverviewTotals({ overview }: OverviewTotalsProps) {
 
 function formatTotal(rows: { tipOffCount: number; complaintCount: number }[]): string {
   return formatNumber(rows.reduce((sum, row) => sum + row.tipOffCount + row.complaintCount, 0));
-}
-
-interface TotalCardProps {
-  label: string;
-  value: string;
-  hint: string;
-  icon: string;
-  tint: Tint;
-}
-
-function TotalCard({ label, value, hint, icon, tint }: TotalCardProps) {
-  return (
-    <Paper role="group" aria-label={label} radius="lg" shadow="sm" px="lg" py="md">
-      <Group justify="space-between" wrap="nowrap">
-        <Text size="sm" fw={700}>
-          {label}
-        </Text>
-        <ThemeIcon variant="light" color={tint} size={36}>
-          <Icon path={icon} />
-        </ThemeIcon>
-      </Group>
-      <Text fz={28} fw={800} lh={1.25}>
-        {value}
-      </Text>
-      <Text size="xs" c="dimmed">
-        {hint}
-      </Text>
-    </Paper>
-  );
 }

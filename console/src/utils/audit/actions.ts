@@ -33,6 +33,7 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   contentCreated: 'Published content',
   contentChanged: 'Changed content',
   contentWithdrawn: 'Withdrew content',
+  contentRestored: 'Restored content',
   notificationSent: 'Sent notification',
   dataImported: 'Imported data',
 };
