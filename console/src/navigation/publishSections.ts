@@ -7,7 +7,7 @@ import {
   mdiTextBoxOutline,
 } from '@mdi/js';
 
-import { PUBLISHING_ROLES } from '@/utils/roles';
+import { PUBLISHING_ROLES, TIP_OFF_ROLES } from '@/utils/roles';
 
 import { createLazyRoute, type Section } from './section';
 
@@ -17,14 +17,22 @@ export const PUBLISH_SECTIONS: Section[] = [
     label: 'Alerts',
     icon: mdiBellOutline,
     roles: PUBLISHING_ROLES,
-    routes: [],
+    routes: [
+      createLazyRoute('', async () => (await import('@/pages/alerts/AlertsPage')).AlertsPage),
+      createLazyRoute('new', async () => (await import('@/pages/alerts/AlertPage')).NewAlertPage),
+      createLazyRoute(':id', async () => (await import('@/pages/alerts/AlertPage')).AlertPage),
+    ],
   },
   {
     path: '/people',
     label: 'People of interest',
     icon: mdiAccountSearchOutline,
-    roles: PUBLISHING_ROLES,
-    routes: [],
+    roles: [...PUBLISHING_ROLES, ...TIP_OFF_ROLES],
+    routes: [
+      createLazyRoute('', async () => (await import('@/pages/people/PeoplePage')).PeoplePage),
+      createLazyRoute('new', async () => (await import('@/pages/people/PersonPage')).NewPersonPage),
+      createLazyRoute(':id', async () => (await import('@/pages/people/PersonPage')).PersonPage),
+    ],
   },
   {
     path: '/stations',
@@ -45,13 +53,28 @@ export const PUBLISH_SECTIONS: Section[] = [
     label: 'EHW and GBV pages',
     icon: mdiTextBoxOutline,
     roles: PUBLISHING_ROLES,
-    routes: [],
+    routes: [
+      createLazyRoute(
+        '',
+        async () => (await import('@/pages/contentPages/ContentListPage')).ContentListPage,
+      ),
+      createLazyRoute(
+        'new',
+        async () => (await import('@/pages/contentPages/ContentPage')).NewContentPage,
+      ),
+      createLazyRoute(
+        ':id',
+        async () => (await import('@/pages/contentPages/ContentPage')).ContentPage,
+      ),
+    ],
   },
   {
     path: '/social',
     label: 'Social channels',
     icon: mdiShareVariantOutline,
     roles: PUBLISHING_ROLES,
-    routes: [],
+    routes: [
+      createLazyRoute('', async () => (await import('@/pages/social/SocialPage')).SocialPage),
+    ],
   },
 ];
