@@ -2,6 +2,8 @@
 
 mod content;
 mod import;
+mod operation;
+mod privacy;
 mod push;
 mod staff;
 mod stations;

@@ -1,1 +1,9 @@
 mod auth;
+mod complaints;
+mod media;
+mod photo_processing;
+mod real_files;
+mod recovery;
+mod replays;
+mod tip_offs;
+mod updates;

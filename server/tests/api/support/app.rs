@@ -77,13 +77,7 @@ impl TestApp {
 
     /// A client with a fresh citizen token.
     pub async fn create_citizen(&self) -> TestClient {
-        let client = self.create_client();
-        let session = client
-            .post("/auth/anonymous", &json!({}))
-            .await
-            .expect_json(201);
-        let token = session["token"].as_str().unwrap();
-        client.with_header("authorization", &format!("Bearer {token}"))
+        self.create_client().sign_in_anonymously().await
     }
 
     /// The real binary, configured for this app's database.

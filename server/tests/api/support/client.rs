@@ -142,3 +142,10 @@ impl TestResponse {
         assert_eq!(problem["fieldErrors"][field], expected_code, "{problem}");
     }
 }
+
+pub fn count_status(responses: &[TestResponse], status: u16) -> usize {
+    responses
+        .iter()
+        .filter(|response| response.status == status)
+        .count()
+}

@@ -1,5 +1,7 @@
 mod app;
 mod client;
+pub mod database;
+pub mod process;
 pub mod staff;
 pub mod submissions;
 
@@ -7,7 +9,7 @@ use std::{path::PathBuf, time::Duration};
 
 pub use self::{
     app::TestApp,
-    client::{TestClient, TestResponse},
+    client::{TestClient, TestResponse, count_status},
 };
 
 /// Polls `condition` until it holds, and panics after a minute.

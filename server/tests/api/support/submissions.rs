@@ -1,10 +1,12 @@
 //! Valid citizen requests. Each builder takes the fields that a test overrides.
 
 use jpeg_encoder::{ColorType, Encoder};
+use qapha_server::entities::{province::Province, stations::station};
+use sea_orm::{EntityTrait, IntoActiveModel};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestClient, TestResponse};
+use super::{TestApp, TestClient, TestResponse};
 
 pub fn merge_json(mut base: Value, overrides: Value) -> Value {
     let Value::Object(overrides) = overrides else {
@@ -57,7 +59,61 @@ pub fn get_submission_path(receipt: &Value) -> String {
     format!("/submissions/{}", receipt["id"].as_str().unwrap())
 }
 
+/// Returns a new app, a citizen, and the receipt of that citizen's tip-off.
+pub async fn start_with_tip_off() -> (TestApp, TestClient, Value) {
+    let app = TestApp::start().await;
+    let citizen = app.create_citizen().await;
+    let receipt = citizen.send_tip_off(json!({})).await;
+    (app, citizen, receipt)
+}
+
+impl TestApp {
+    /// Inserts one fixed station unless it exists, and returns `{stationId}` for a complaint.
+    pub async fn insert_complaint_station(&self) -> Value {
+        let station = station::Model {
+            id: Uuid::from_u128(1),
+            name: "Example Central".to_owned(),
+            name_key: "example central".to_owned(),
+            kind: station::StationKind::Station,
+            province: Province::Gauteng,
+            address: None,
+            address_key: String::new(),
+            lat: -26.2,
+            lng: 28.0,
+            phones: Default::default(),
+            hours: None,
+            services: Default::default(),
+            has_victim_support: false,
+            is_retired: false,
+            updated_at: Default::default(),
+        };
+        let fields = json!({"stationId": station.id});
+        station::Entity::insert(station.into_active_model())
+            .on_conflict_do_nothing()
+            .exec_without_returning(&self.state.database.writer)
+            .await
+            .unwrap();
+        fields
+    }
+}
+
 impl TestClient {
+    pub async fn create_anonymous_session(&self) -> Value {
+        self.post("/auth/anonymous", &json!({}))
+            .await
+            .expect_json(201)
+    }
+
+    pub fn with_session(&self, session: &Value) -> Self {
+        let token = session["token"].as_str().unwrap();
+        self.with_header("authorization", &format!("Bearer {token}"))
+    }
+
+    /// Returns a copy with a fresh citizen token.
+    pub async fn sign_in_anonymously(&self) -> Self {
+        self.with_session(&self.create_anonymous_session().await)
+    }
+
     /// Returns the receipt.
     pub async fn send_tip_off(&self, overrides: Value) -> Value {
         self.post("/tipoffs", &build_tip_off(overrides))

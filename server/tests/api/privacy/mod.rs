@@ -1,0 +1,2 @@
+mod linkability;
+mod plaintext;
