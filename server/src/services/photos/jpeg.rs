@@ -60,10 +60,7 @@ fn create_decoder(input: &[u8]) -> JpegDecoder<ZCursor<&[u8]>> {
         .set_max_width(u16::MAX.into())
         .set_max_height(u16::MAX.into())
         .jpeg_set_out_colorspace(ColorSpace::RGB);
-    let mut decoder = JpegDecoder::new_with_options(ZCursor::new(input), options);
-    // Makes a truncated file an error. Strict mode would also refuse harmless camera quirks.
-    decoder.set_incremental_mode(true);
-    decoder
+    JpegDecoder::new_with_options(ZCursor::new(input), options)
 }
 
 /// Refuses a height of 0, which defers the real height until after the pixel data.
@@ -78,6 +75,13 @@ fn read_dimensions(decoder: &mut JpegDecoder<ZCursor<&[u8]>>) -> Option<(u32, u3
 fn decode_image(input: &[u8]) -> Option<(RgbImage, Orientation)> {
     let mut decoder = create_decoder(input);
     let (width, height) = read_dimensions(&mut decoder)?;
+    // Either mode makes a truncated file an error. Incremental mode tolerates camera quirks that
+    // strict mode refuses, but doubles the memory that a progressive file needs.
+    if decoder.info()?.sof.is_progressive() {
+        decoder.set_options(decoder.options().set_strict_mode(true));
+    } else {
+        decoder.set_incremental_mode(true);
+    }
     let orientation = decoder
         .exif()
         .and_then(|exif| Orientation::from_exif_chunk(exif));

@@ -4,6 +4,7 @@ use futures_util::future::join_all;
 use qapha_server::state::AppState;
 use rand::{RngExt, SeedableRng, rngs::StdRng};
 use serde_json::{Value, json};
+use tokio::sync::Notify;
 
 use crate::support::{
     TestApp, TestClient, TestResponse,
@@ -36,8 +37,10 @@ fn parse_response(response: TestResponse) -> Option<Value> {
 }
 
 impl Phone {
-    async fn send_until_disconnected(&mut self, client: &TestClient) {
-        while self.send_next_tip_off(client).await.is_some() {}
+    async fn send_until_disconnected(&mut self, client: &TestClient, acknowledgement: &Notify) {
+        while self.send_next_tip_off(client).await.is_some() {
+            acknowledgement.notify_one();
+        }
     }
 
     async fn send_next_tip_off(&mut self, client: &TestClient) -> Option<()> {
@@ -86,13 +89,16 @@ async fn every_acknowledged_tip_off_survives_100_kills_exactly_once() {
     for _ in 0..KILL_COUNT {
         let mut server = ServerProcess::start(&app).await;
         let client = server.create_client();
+        let acknowledgement = Notify::new();
         let traffic = join_all(
             phones
                 .iter_mut()
-                .map(|phone| phone.send_until_disconnected(&client)),
+                .map(|phone| phone.send_until_disconnected(&client, &acknowledgement)),
         );
         tokio::join!(traffic, async {
-            tokio::time::sleep(Duration::from_millis(generator.random_range(0..300))).await;
+            // The other phones commit at about the time of the first acknowledgement.
+            acknowledgement.notified().await;
+            tokio::time::sleep(Duration::from_millis(generator.random_range(0..40))).await;
             server.child.kill().await.unwrap();
         });
     }
@@ -105,6 +111,7 @@ async fn every_acknowledged_tip_off_survives_100_kills_exactly_once() {
     join_all(phones.iter().map(|phone| phone.verify_receipts(&client))).await;
     let receipt_count: usize = phones.iter().map(|phone| phone.receipts.len()).sum();
     println!("{receipt_count} tip-offs were acknowledged");
+    assert!(receipt_count > KILL_COUNT);
     app.state = AppState::new(app.state.config.clone()).await.unwrap();
     assert_eq!(app.count_rows("submission").await, receipt_count);
     assert_eq!(app.query_texts("PRAGMA integrity_check").await, ["ok"]);

@@ -143,6 +143,21 @@ async fn a_truncated_jpeg_is_refused() {
 }
 
 #[tokio::test]
+async fn a_progressive_jpeg_is_accepted_only_when_complete() {
+    let mut jpeg = Vec::new();
+    let mut encoder = Encoder::new(&mut jpeg, 80);
+    encoder.set_progressive(true);
+    encoder
+        .encode(&[128; 320 * 240], 320, 240, ColorType::Luma)
+        .unwrap();
+
+    post_photo(&jpeg).await.expect_status(201);
+    post_photo(&jpeg[..jpeg.len() * 3 / 4])
+        .await
+        .expect_field_error("file", "invalid");
+}
+
+#[tokio::test]
 async fn the_size_limit_is_10_mib() {
     let mut jpeg = create_jpeg(32, 24);
 
