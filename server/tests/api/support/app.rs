@@ -2,7 +2,6 @@ use std::collections::HashMap;
 
 use axum::Router;
 use qapha_server::{config::Config, http::build_app, services, state::AppState};
-use serde_json::json;
 use tempfile::TempDir;
 use tokio::process::Command;
 
