@@ -8,8 +8,16 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
   // The server replaces the placeholder with the nonce of each response's content security policy.
   html: { cspNonce: '__CSP_NONCE__' },
-  // The policy does not allow `data:` fonts.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The policy does not allow `data:` fonts.
+    assetsInlineLimit: 0,
+    // React has its own chunk, which stays cached across releases.
+    rolldownOptions: {
+      output: {
+        codeSplitting: { groups: [{ name: 'react', test: /node_modules.react(-dom)?[\\/]/ }] },
+      },
+    },
+  },
   server: {
     proxy: {
       // The Host header is kept because the server compares it with Origin on every staff write.

@@ -1,4 +1,4 @@
-import type { Problem } from '@qapha/api-types';
+import type { ErrorCode, FieldErrorCode, Problem } from '@qapha/api-types';
 
 /** A response with an error status. `problem` is absent when a proxy answered instead of the API. */
 export class ApiError extends Error {
@@ -14,15 +14,17 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
-export function hasProblemCode(error: unknown, code: Problem['code']): boolean {
+export function hasProblemCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.problem?.code === code;
 }
 
-const CODE_MESSAGES: Partial<Record<Problem['code'], string>> = {
+const CODE_MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalidCredentials: 'The e-mail address or password is not right.',
   invalidTotpCode: 'That code is not right, or it has been used already.',
   versionConflict:
     'Someone else changed this record first, so your change was not saved. Check it and try again.',
+  idConflict:
+    'This was already saved before your last change. Find it in the list and check it there.',
   submissionClosed: 'This record is closed. Reopen it first.',
   emailTaken: 'A staff member with this e-mail address already exists.',
   lastAdmin: 'This is the last active admin. Make someone else an admin first.',
@@ -52,20 +54,24 @@ export function getErrorMessage(error: unknown): string {
   );
 }
 
-const FIELD_MESSAGES: Record<string, string> = {
+const FIELD_MESSAGES: Record<FieldErrorCode, string> = {
   required: 'Fill this in.',
   tooShort: 'This is too short.',
   tooLong: 'This is too long.',
   inFuture: 'This cannot be in the future.',
+  inPast: 'This cannot be in the past.',
+  tooMany: 'There are too many of these.',
+  tooLarge: 'This is too large.',
+  outOfRange: 'This is outside the allowed range.',
+  duplicate: 'This is already in use.',
+  notFound: 'This no longer exists. Choose it again.',
+  invalid: 'This is not valid.',
 };
 
 /** Returns a message per rejected field, in the shape that Mantine's `form.setErrors` takes. */
 export function getFieldErrors(error: unknown): Record<string, string> {
   const fieldErrors = error instanceof ApiError ? error.problem?.fieldErrors : undefined;
   return Object.fromEntries(
-    Object.entries(fieldErrors ?? {}).map(([field, code]) => [
-      field,
-      FIELD_MESSAGES[code] ?? 'This is not valid.',
-    ]),
+    Object.entries(fieldErrors ?? {}).map(([field, code]) => [field, FIELD_MESSAGES[code]]),
   );
 }

@@ -1,3 +1,3 @@
 import { validateLength } from '@/utils/text';
 
-export const validateMemberName = validateLength(1, 80);
+export const validateMemberName = validateLength(1, 100);

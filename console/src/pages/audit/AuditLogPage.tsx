@@ -15,6 +15,7 @@ import { SearchInput } from '@/components/common/SearchInput';
 import { TintBadge } from '@/components/common/TintBadge';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { AUDIT_ACTION_LABELS, AUDIT_ACTION_TINTS } from '@/utils/audit/actions';
+import { formatAuditDetail } from '@/utils/audit/detail';
 import { formatDateTime, parseDateParameter } from '@/utils/dates';
 import { findOptionValue, toOptions } from '@/utils/labels';
 
@@ -24,9 +25,9 @@ const COLUMNS: Column<AuditEntry>[] = [
   { header: 'Time', width: 180, render: ({ createdAt }) => formatDateTime(createdAt) },
   {
     header: 'Who',
-    render: ({ actor }) => (
+    render: ({ actor, action }) => (
       <Text size="sm" fw={actor && 700} c={actor ? undefined : 'dimmed'}>
-        {actor?.name ?? 'System'}
+        {actor?.name ?? (action === 'signInFailed' ? 'Unknown' : 'System')}
       </Text>
     ),
   },
@@ -41,9 +42,9 @@ const COLUMNS: Column<AuditEntry>[] = [
   { header: 'Record', render: ({ target }) => target },
   {
     header: 'Detail',
-    render: ({ detail }) => (
+    render: (entry) => (
       <Text size="sm" c="dimmed">
-        {detail}
+        {formatAuditDetail(entry)}
       </Text>
     ),
   },

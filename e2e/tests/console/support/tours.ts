@@ -9,6 +9,8 @@ import {
   submitPasswordChange,
   submitSignIn,
 } from './accounts';
+import { clickButton } from './content';
+import { CONTENT_TOURS } from './contentTours';
 import {
   addNote,
   chooseOption,
@@ -21,14 +23,14 @@ import {
 } from './inbox';
 import { createComplaint, createTipOff } from './records';
 
-interface TourContext {
+export interface TourContext {
   page: Page;
   backend: Backend;
   /** Called once the page has reached the state `name`. */
   onState(name: string): Promise<void>;
 }
 
-interface Tour {
+export interface Tour {
   name: string;
   role?: TestRole;
   visitStates(context: TourContext): Promise<void>;
@@ -44,11 +46,8 @@ export const TOURS: Tour[] = [
   { name: 'phone tip-off and templates', role: 'operator', visitStates: visitIntakeStates },
   { name: 'staff', role: 'admin', visitStates: visitStaffStates },
   { name: 'overview, audit log and retention', role: 'admin', visitStates: visitReportStates },
+  ...CONTENT_TOURS,
 ];
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function waitForText(page: Page, text: string) {
   return expect(page.getByText(text).first()).toBeVisible();
