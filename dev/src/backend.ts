@@ -56,7 +56,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   };
 
   if (!isSeeded) {
-    await seedDatabase(backend);
+    await seedDatabase(backend).catch(async (error) => {
+      await backend.stop();
+      throw error;
+    });
     writeFileSync(seedMarkerPath, '');
   }
   return backend;
