@@ -33,6 +33,10 @@ export function App({ adapters, apiUrl }: AppProps) {
 
   useEffect(() => subscribeToDeviceEvents(), []);
   useEffect(() => {
+    // Clears an earlier install's token on an offline launch too, when no request would read it.
+    services.deviceSession.getStoredToken().catch(services.adapters.crashReporter.reportError);
+  }, [services]);
+  useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 

@@ -10,7 +10,7 @@ interface MapBackgroundProps {
 }
 
 const LIGHT_PALETTE = { land: '#E7EBF2', road: '#FFFFFF', park: '#CDE8D6', sea: '#CFDFF5' };
-const DARK_PALETTE = { land: '#111A2B', road: '#243049', park: '#14342B', sea: '#080E1A' };
+const DARK_PALETTE = { land: '#0F1728', road: '#2A3854', park: '#14342B', sea: '#080E1A' };
 
 /** An approximate outline of South Africa, as "longitude,latitude" pairs. */
 const COUNTRY_OUTLINE = `16.5,-28.6 17.4,-28.7 19,-28.9 20,-28.4 20,-24.8 20.8,-26 20.7,-26.8

@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_ROW_LAYOUT_WIDTH = 280;
-
-/** True when enlarged text leaves too little width for controls side by side. */
-export function useIsCompactLayout(): boolean {
+/**
+ * True when there is too little room for controls side by side: the screen width, divided by the
+ * user's text scale, is under `minWidth` points.
+ */
+export function useIsCompactLayout(minWidth = 280): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+  return width / fontScale < minWidth;
 }

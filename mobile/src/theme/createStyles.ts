@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { paperThemes, useTheme } from './theme';
 import type { Theme } from './theme';
@@ -7,8 +7,8 @@ import type { Theme } from './theme';
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const lightStyles = buildStyles(paperThemes.light.tokens);
-  const darkStyles = buildStyles(paperThemes.dark.tokens);
+  const lightStyles = StyleSheet.create(buildStyles(paperThemes.light.tokens));
+  const darkStyles = StyleSheet.create(buildStyles(paperThemes.dark.tokens));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
-import { pressButton, pressHardwareBack, renderApp, setOnline } from '../support';
+import { createFakeDevice, pressButton, pressHardwareBack, renderApp, setOnline } from '../support';
 
 beforeEach(() => setOnline(false));
 
@@ -53,4 +53,13 @@ test('Back closes the drawer', async () => {
   await pressHardwareBack();
 
   expect(screen.queryByRole('button', { name: 'Close menu' })).toBeNull();
+});
+
+test('the first launch clears the device token of an earlier install, offline too', async () => {
+  const device = createFakeDevice();
+  device.keychain.set('device-token', 'earlier-token');
+
+  await renderApp({ device });
+
+  await waitFor(() => expect(device.keychain.has('device-token')).toBe(false));
 });

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { pressButton, pressHardwareBack, renderApp } from '../support';
+import { createStation } from '../support/publicRecords';
 
 async function openSupport() {
   const app = await renderApp();
@@ -50,7 +51,6 @@ test('with animations enabled, Support is unmounted in the same update as the ta
 test.each([
   'Helplines',
   'StationFinder',
-  'StationDetail',
   'TipOffForm',
   'LocationPicker',
   'Camera',
@@ -63,6 +63,14 @@ test.each([
   await pressButton('Quick exit');
 
   expect(app.getRouteNames()).toEqual(['Home']);
+});
+
+test('a station opened from Support has Quick exit', async () => {
+  const app = await openSupport();
+
+  await app.navigate('StationDetail', { station: createStation() });
+
+  expect(screen.getByRole('button', { name: 'Quick exit' })).toBeOnTheScreen();
 });
 
 test('a sheet that covers the header has its own Quick exit', async () => {

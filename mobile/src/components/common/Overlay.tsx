@@ -69,6 +69,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingRight: spacing.md,
   },
-  body: { flex: 1 },
+  body: { flex: 1, paddingTop: spacing.xs },
   panel: { flexShrink: 1, overflow: 'hidden', backgroundColor: colors.card },
 }));

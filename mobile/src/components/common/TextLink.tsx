@@ -11,11 +11,12 @@ interface TextLinkProps extends Action {
   color?: ColorName;
 }
 
-const HIT_SLOP = (sizes.touchTarget - typography.secondary.lineHeight) / 2;
+// Padding with a negative margin, because `hitSlop` does not extend past the parent's bounds.
+const TOUCH_PADDING = (sizes.touchTarget - typography.secondary.lineHeight) / 2;
 
 export function TextLink({ label, onPress, color = 'accent' }: TextLinkProps) {
   return (
-    <Touchable label={label} onPress={() => onPress()} hitSlop={HIT_SLOP} style={styles.link}>
+    <Touchable label={label} onPress={() => onPress()} style={styles.link}>
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
       </Text>
@@ -24,6 +25,6 @@ export function TextLink({ label, onPress, color = 'accent' }: TextLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start' },
+  link: { alignSelf: 'flex-start', paddingVertical: TOUCH_PADDING, marginVertical: -TOUCH_PADDING },
   label: { fontFamily: fonts.semiBold, textDecorationLine: 'underline' },
 });

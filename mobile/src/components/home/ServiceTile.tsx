@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, IconBox, Text } from '@/components/common';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -13,12 +13,12 @@ interface ServiceTileProps extends Action {
 }
 
 /** Below this text-scaled screen width, a label beside its icon would break inside a word. */
-const MIN_INLINE_LABEL_WIDTH = 375;
+const MIN_INLINE_LABEL_WIDTH = 360;
 
 export function ServiceTile({ label, icon, tint, onPress }: ServiceTileProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsCompactLayout(MIN_INLINE_LABEL_WIDTH);
   const isFullWidth = useIsCompactLayout();
-  const isInline = isFullWidth || width / fontScale >= MIN_INLINE_LABEL_WIDTH;
+  const isInline = isFullWidth || !isNarrow;
 
   return (
     <Card
@@ -35,7 +35,7 @@ export function ServiceTile({ label, icon, tint, onPress }: ServiceTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14, paddingRight: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14, paddingRight: spacing.xs },
   inline: { flexDirection: 'row', alignItems: 'center' },
   fullWidth: { flexBasis: '100%' },
   label: { flexShrink: 1, fontFamily: fonts.bold },

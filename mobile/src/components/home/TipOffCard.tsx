@@ -9,10 +9,13 @@ interface TipOffCardProps {
   onPress: () => void;
 }
 
+const MIN_ARROW_LAYOUT_WIDTH = 360;
+
 export function TipOffCard({ onPress }: TipOffCardProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
+  const hasArrow = !useIsCompactLayout(MIN_ARROW_LAYOUT_WIDTH);
   return (
     <Card label={t('tipOff.title')} onPress={onPress} style={styles.card}>
       {!isCompactLayout && <IconBox icon="shield-lock-outline" tint="brand" size={56} />}
@@ -20,7 +23,7 @@ export function TipOffCard({ onPress }: TipOffCardProps) {
         <Text variant="header">{t('tipOff.title')}</Text>
         <Text variant="secondary">{t('tipOff.subtitle')}</Text>
       </View>
-      <IconBox icon="arrow-right" isRound />
+      {hasArrow && <IconBox icon="arrow-right" isRound />}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ const INSTALL_MARKER_KEY = 'has-device-token';
 export interface DeviceSession {
   /** Signs in first when no token is stored. Concurrent callers share one sign-in. */
   getToken(): Promise<string>;
+  /** Deletes, instead of returning, a token that belongs to an earlier install. */
   getStoredToken(): Promise<string | null>;
   clearToken(): Promise<void>;
 }
@@ -19,35 +20,36 @@ export function createDeviceSession(
   secureStorage: SecureStorageAdapter,
   requestToken: () => Promise<string>,
 ): DeviceSession {
-  let tokenPromise: Promise<string> | undefined;
+  let cachedToken: string | undefined;
+  let pendingToken: Promise<string> | undefined;
 
   async function getStoredToken(): Promise<string | null> {
     if (await AsyncStorage.getItem(INSTALL_MARKER_KEY)) return secureStorage.getItem(TOKEN_KEY);
+    await secureStorage.removeItem(TOKEN_KEY);
     return null;
   }
 
-  async function loadOrCreateToken(): Promise<string> {
-    const storedToken = await getStoredToken();
-    if (storedToken) return storedToken;
-    await secureStorage.removeItem(TOKEN_KEY);
+  async function createToken(): Promise<string> {
     const token = await requestToken();
-    await secureStorage.setItem(TOKEN_KEY, token);
     await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
+    await secureStorage.setItem(TOKEN_KEY, token);
     return token;
+  }
+
+  async function loadToken(): Promise<string> {
+    cachedToken ??= (await getStoredToken()) ?? (await createToken());
+    return cachedToken;
   }
 
   return {
     getStoredToken,
     getToken() {
-      tokenPromise ??= loadOrCreateToken().catch((error: unknown) => {
-        tokenPromise = undefined;
-        throw error;
-      });
-      return tokenPromise;
+      pendingToken ??= loadToken().finally(() => (pendingToken = undefined));
+      return pendingToken;
     },
     async clearToken() {
       await secureStorage.removeItem(TOKEN_KEY);
-      tokenPromise = undefined;
+      cachedToken = undefined;
     },
   };
 }
