@@ -16,14 +16,27 @@ const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 let backend;
 let citizen;
+let admin;
+let adminId;
+let operator;
 let jpeg;
 
 beforeAll(async () => {
   backend = await startTemporaryBackend({ RATE_LIMIT_PER_MINUTE: '1000000' });
   citizen = await signInCitizen(backend.url);
+  admin = await signInStaff(backend.url, 'admin');
+  adminId = (await admin.fetchJson('GET', '/staff/sessions/current')).id;
+  operator = await signInStaff(backend.url, 'operator');
   jpeg = await drawStreetScene();
 });
 afterAll(() => backend.stop());
+
+/** Generated requests end sessions and lock accounts, so those routes get clients of their own. */
+async function selectClient(template) {
+  if (template.startsWith('/staff/sessions')) return signInStaff(backend.url, 'admin');
+  if (template.startsWith('/staff/account')) return operator;
+  return template.startsWith('/staff') ? admin : citizen;
+}
 
 /** Returns ids that exist under `template`, so that generated requests get past the lookup. */
 async function findStoredIds(client, template) {
@@ -44,12 +57,8 @@ async function findStoredIds(client, template) {
 it.each(operations)(
   '$method $template answers generated requests within its schema',
   async (operation) => {
-    const isStaffRoute = operation.template.startsWith('/staff');
-    const client = isStaffRoute ? await signInStaff(backend.url, 'admin') : citizen;
-    const storedIds = await findStoredIds(client, operation.template);
-    // Resetting or disabling the admin would end the session that the other requests need.
-    const session = isStaffRoute ? await client.fetchJson('GET', '/staff/sessions/current') : {};
-    const ids = storedIds.filter((id) => id !== session.id);
+    const client = await selectClient(operation.template);
+    const ids = (await findStoredIds(client, operation.template)).filter((id) => id !== adminId);
 
     await fc.assert(
       fc.asyncProperty(createRequestArbitrary(operation, { ids, jpeg }), async ({ path, body }) => {
