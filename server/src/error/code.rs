@@ -39,9 +39,6 @@ pub enum ErrorCode {
     // Import
     UnreadableFile,
     ImportInProgress,
-
-    // Content and push
-    PushNotConfigured,
 }
 
 impl ErrorCode {
@@ -76,8 +73,6 @@ impl ErrorCode {
 
             Self::UnreadableFile => StatusCode::UNPROCESSABLE_ENTITY,
             Self::ImportInProgress => StatusCode::CONFLICT,
-
-            Self::PushNotConfigured => StatusCode::CONFLICT,
         }
     }
 }

@@ -29,10 +29,9 @@ pub async fn record_change(
     Ok(record_audit_entry(transaction, event).await?)
 }
 
-/// Publishing a withdrawn entry again is audited like its first publication.
 pub fn get_visibility_action(active: bool) -> AuditAction {
     if active {
-        AuditAction::ContentCreated
+        AuditAction::ContentRestored
     } else {
         AuditAction::ContentWithdrawn
     }
