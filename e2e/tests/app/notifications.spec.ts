@@ -25,7 +25,6 @@ async function sendWantedAlert(consolePage, title, body) {
   await fillMessage(consolePage, title, body);
   await clickButton(consolePage, 'Publish');
   await confirmDialog(consolePage, 'Publish and notify');
-  await expect(consolePage.getByRole('region', { name: 'Notification' })).toContainText('Finished');
 }
 
 function readPushToken(app) {
@@ -44,9 +43,11 @@ test('acceptance 9: with its topic off, a wanted alert is listed but not notifie
   await enableNotifications(app);
   await toggleSwitch(app, 'Wanted persons');
 
-  await sendWantedAlert(await openConsole('publisher'), title, 'Do not approach him.');
+  const consolePage = await openConsole('publisher');
+  await sendWantedAlert(consolePage, title, 'Do not approach him.');
 
   await expect(subscribedApp.getByTestId('push-notification')).toContainText(title);
+  await expect(consolePage.getByRole('region', { name: 'Notification' })).toContainText('Finished');
   const notifiedTokens = backend.relay.notifications.flatMap(({ tokens }) => tokens);
   expect(notifiedTokens).toContain(await readPushToken(subscribedApp));
   expect(notifiedTokens).not.toContain(await readPushToken(app));

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Screen, SkeletonList, StaleDataBanner } from '@/components/common';
 import { AlertCard } from '@/components/alerts/AlertCard';
+import { EmptyState, IconButton, Screen, SkeletonList, StaleDataBanner } from '@/components/common';
 import { PagedList } from '@/components/content/PagedList';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import type { ScreenProps } from '@/navigation/types';
 
 /** Serves both routes, since EHW pages are alerts of another module. */
 export function AlertListScreen({ navigation, route }: ScreenProps<'Alerts' | 'Ehw'>) {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'common']);
   const isEhw = route.name === 'Ehw';
   const module = isEhw ? 'ehw' : 'alert';
   const query = useAlerts(module);
@@ -43,7 +43,7 @@ export function AlertListScreen({ navigation, route }: ScreenProps<'Alerts' | 'E
             tint="green"
             title={t(`${module}.emptyTitle`)}
             message={t(`${module}.emptyMessage`)}
-            action={{ label: t('actions.checkAgain', { ns: 'common' }), onPress: query.refetch }}
+            action={{ label: t('common:actions.checkAgain'), onPress: query.refetch }}
           />
         }
       />
