@@ -31,9 +31,13 @@ const summaryQuery = queryOptions({
   queryFn: async ({ client }) => {
     const summary = await unwrapResponse(api.GET('/staff/inbox'));
     const previous = client.getQueryData<InboxSummary>(inboxKeys.summary);
-    if (summary.revision !== previous?.revision) {
-      void client.invalidateQueries({ queryKey: inboxKeys.submissions });
-    }
+    const hasChanged = summary.revision !== previous?.revision;
+    void client.invalidateQueries({
+      queryKey: inboxKeys.submissions,
+      // A refresh that failed for an earlier revision is repeated.
+      predicate: ({ state }) =>
+        hasChanged || (state.status === 'error' && state.data !== undefined),
+    });
     return summary;
   },
 });

@@ -15,5 +15,6 @@ export interface Section {
 
 /** Creates a route whose page is downloaded on first use. `path` is relative to its section. */
 export function createLazyRoute(path: string, loadPage: () => Promise<ComponentType>): RouteObject {
-  return { path, lazy: { Component: loadPage } };
+  // The object form of `lazy` renders nothing when the download fails, instead of the error page.
+  return { path, lazy: async () => ({ Component: await loadPage() }) };
 }

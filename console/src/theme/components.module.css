@@ -9,9 +9,17 @@
   --input-height-xs: 2.125rem;
 }
 
+.input {
+  text-overflow: ellipsis;
+}
+
 .input:focus,
 .input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+.choice:not(:checked, :disabled) {
+  border-color: var(--mantine-color-placeholder);
 }
 
 .label {

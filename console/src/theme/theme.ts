@@ -39,7 +39,7 @@ export const theme = createTheme({
   components: {
     Anchor: { defaultProps: { fw: 600 } },
     Button: { classNames: { root: classes.button } },
-    Checkbox: { defaultProps: { radius: 6 } },
+    Checkbox: { defaultProps: { radius: 6 }, classNames: { input: classes.choice } },
     Drawer: { defaultProps: overlayDefaults, classNames: { title: classes.dialogTitle } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {
@@ -62,6 +62,7 @@ export const theme = createTheme({
     },
     Notification: { defaultProps: { closeButtonProps: { 'aria-label': 'Dismiss' } } },
     Popover: { defaultProps: { shadow: 'md', floatingStrategy: 'fixed' } },
+    Radio: { classNames: { radio: classes.choice } },
     Skeleton: { defaultProps: { radius: 'sm' } },
     Tooltip: { defaultProps: { openDelay: 400, radius: 'sm' } },
   },

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 
 import { openDraftStore } from '@/utils/triage/draftStore';
 
@@ -9,6 +9,7 @@ const TEXT = 'Ngiyabonga ḓ 🚗';
 let store;
 
 beforeEach(async () => {
+  vi.setSystemTime('2027-01-01');
   localStorage.clear();
   store = await openDraftStore('staff-1', KEY);
   await store.setDraft('reply', TEXT);
@@ -35,13 +36,27 @@ test('a draft is not overwritten by that of another staff member', async () => {
 });
 
 test('storage holds no plaintext', () => {
-  expect(Object.values(localStorage).map(atob)).toEqual([
-    expect.not.stringContaining('Ngiyabonga'),
-  ]);
+  const [, ciphertext] = localStorage.getItem('qapha.draft.staff-1.reply').split(':');
+
+  expect(atob(ciphertext)).not.toContain('Ngiyabonga');
 });
 
 test('a draft deleted during a write stays deleted', async () => {
   await Promise.all([store.setDraft('reply', 'Last keystroke'), store.setDraft('reply', '')]);
+
+  expect(localStorage).toHaveLength(0);
+});
+
+test('a draft is kept for 30 days', async () => {
+  vi.setSystemTime('2027-01-31');
+
+  expect(await readAfterReopening('staff-1', KEY)).toBe(TEXT);
+});
+
+test('an older draft is deleted when anyone opens the inbox', async () => {
+  vi.setSystemTime('2027-02-01');
+
+  await openDraftStore('staff-2', OTHER_KEY);
 
   expect(localStorage).toHaveLength(0);
 });

@@ -68,8 +68,8 @@ test('the last admin cannot give up the role', async ({ openConsole }) => {
 });
 
 const SECTIONS_BY_ROLE = {
-  operator: ['Tip-offs', 'Overview', 'Reply templates'],
-  investigator: ['Tip-offs', 'Complaints', 'Overview', 'Reply templates'],
+  operator: ['Tip-offs', 'Overview', 'People of interest', 'Reply templates'],
+  investigator: ['Tip-offs', 'Complaints', 'Overview', 'People of interest', 'Reply templates'],
   publisher: [
     'Alerts',
     'People of interest',

@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, description, action, tint = 'blue' }: 
           {title}
         </Text>
         {description && (
-          <Text size="sm" c="dimmed" maw={380}>
+          <Text size="sm" c="dimmed" maw={380} style={{ textWrap: 'balance' }}>
             {description}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { type KeyboardEvent, type ReactNode, type SubmitEvent, useState } from 'react';
+import { flushSync } from 'react-dom';
 
 import { isSubmitShortcut } from '@/utils/keyboard';
 
@@ -37,6 +38,11 @@ export function FormDialog({
     else onClose();
   }
 
+  function submitAndFocusError(event: SubmitEvent<HTMLFormElement>) {
+    flushSync(() => onSubmit(event));
+    event.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  }
+
   function submitOnCtrlEnter(event: KeyboardEvent<HTMLFormElement>) {
     if (!isSubmitShortcut(event)) return;
     event.preventDefault();
@@ -45,7 +51,12 @@ export function FormDialog({
 
   return (
     <Dialog title={title} size={size} onClose={requestClose}>
-      <form noValidate autoComplete="off" onSubmit={onSubmit} onKeyDown={submitOnCtrlEnter}>
+      <form
+        noValidate
+        autoComplete="off"
+        onSubmit={submitAndFocusError}
+        onKeyDown={submitOnCtrlEnter}
+      >
         <Stack gap="md">
           {children}
           <ErrorNotice error={mutation.error} />

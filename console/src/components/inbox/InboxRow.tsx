@@ -76,7 +76,7 @@ export const InboxRow = memo(function InboxRow({
             </TintBadge>
           )}
           {item.assignee && (
-            <Text size="xs" c="dimmed" flex={1} miw={0} ml={2} truncate>
+            <Text size="xs" c="dimmed" flex={1} miw={40} ml={2} truncate>
               {getStaffName(item.assignee, session)}
             </Text>
           )}

@@ -28,7 +28,7 @@ export function ShortcutHelpDialog({ onClose }: ShortcutHelpDialogProps) {
             {ENTRIES.filter((entry) => entry.group === group).map(({ key, description }) => (
               <Group key={key} justify="space-between" wrap="nowrap">
                 <Text size="sm">{description}</Text>
-                <Kbd ff="text" miw={26} tt="capitalize">
+                <Kbd size="md" miw={26} tt="capitalize">
                   {key}
                 </Kbd>
               </Group>

@@ -50,6 +50,7 @@ export function ColumnChartCard({ title, description, rows, hasComplaints }: Col
         data={rows}
         dataKey="label"
         series={series}
+        barChartProps={{ margin: { top: 10, right: 8 } }}
         maxBarWidth={36}
         tickLine="none"
         strokeDasharray={0}

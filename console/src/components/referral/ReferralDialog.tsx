@@ -91,7 +91,7 @@ export function ReferralDialog({ submission, onClose }: SubmissionDialogProps) {
       <StationSuggestions id={suggestionsId} />
       <CountedTextarea
         label="Summary"
-        description="Remove anything that could point to the reporter, such as where they live or how they know."
+        description="Remove anything that could point to the reporter, such as where they live."
         minRows={6}
         characterLimit={MAX_SUMMARY_LENGTH}
         {...form.getInputProps('summary')}
@@ -110,17 +110,18 @@ export function ReferralDialog({ submission, onClose }: SubmissionDialogProps) {
       )}
       {photoIds.length > 0 && (
         <Checkbox.Group label="Photos to include" {...form.getInputProps('photoIds')}>
-          <Group mt={4}>
+          <Group gap="xs" mt={4}>
             {photoIds.map((photoId, index) => (
               <Checkbox
                 key={photoId}
                 value={photoId}
+                styles={photoCheckboxStyles}
                 label={
                   <Image
                     src={getPhotoUrl(id, photoId)}
                     alt={`Photo ${index + 1}`}
-                    w={100}
-                    h={76}
+                    w={132}
+                    h={96}
                     radius="md"
                   />
                 }
@@ -132,3 +133,9 @@ export function ReferralDialog({ submission, onClose }: SubmissionDialogProps) {
     </FormDialog>
   );
 }
+
+const photoCheckboxStyles = {
+  body: { position: 'relative' },
+  inner: { position: 'absolute', top: 8, left: 8 },
+  label: { padding: 0 },
+} as const;

@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 export function Brand() {
   return (
     <Group gap="sm" wrap="nowrap" c="white">
-      <Center w={44} h={44} bdrs="md" bg="var(--qapha-brand-gradient)">
+      <Center flex="none" w={44} h={44} bdrs="md" bg="var(--qapha-brand-gradient)">
         <Icon path={mdiShieldLockOutline} size={24} />
       </Center>
       <div>

@@ -9,6 +9,7 @@
 }
 
 .brand {
+  flex: none;
   padding: 1.25rem;
   white-space: nowrap;
 }
@@ -78,6 +79,12 @@
   gap: 0.625rem;
   min-width: 0;
   padding: 0.4375rem;
+}
+
+@media (height < 50em) {
+  .link {
+    min-height: 2.25rem;
+  }
 }
 
 /* Narrow windows get an icon rail, so that the inbox keeps both panes. */

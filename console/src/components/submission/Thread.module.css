@@ -1,7 +1,12 @@
+/* Keeps the newest entry in view when the composer grows. */
+.scrollArea:has([data-kind]) {
+  display: flex;
+  flex-direction: column-reverse;
+}
+
 .entry {
   --caption-color: var(--mantine-color-dimmed);
 
-  flex: none;
   padding: 0.8125rem var(--mantine-spacing-md);
   overflow: hidden;
   border-radius: var(--mantine-radius-lg);

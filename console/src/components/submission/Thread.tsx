@@ -20,7 +20,7 @@ const ENTRY_LABELS: Record<ThreadEntry['kind'], string> = {
 };
 
 interface ThreadProps extends SubmissionProps {
-  className?: string;
+  className: string;
 }
 
 export function Thread({ submission, className }: ThreadProps) {
@@ -28,39 +28,41 @@ export function Thread({ submission, className }: ThreadProps) {
   const scrollArea = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
-    if (thread.length > 0) scrollArea.current?.scrollTo({ top: scrollArea.current.scrollHeight });
+    // Offset 0 is the newest entry, because the scroll area is a reversed column.
+    scrollArea.current?.scrollTo({ top: 0 });
   }, [thread.length]);
 
   return (
-    <Stack
+    <div
       ref={scrollArea}
       role="log"
       aria-label="Thread"
       tabIndex={0}
-      gap="sm"
-      className={className}
+      className={`${className} ${classes.scrollArea}`}
     >
-      <div className={classes.entry}>
-        <div className={classes.caption}>
-          {KINDS[kind].name} · {formatRelativeDateTime(toCitizenTime(kind, submission.createdAt))}
-        </div>
-        <Text size="lg" className={classes.body}>
-          {submission.description}
-        </Text>
-        {submission.suspectInfo && (
-          <div className={classes.suspect}>
-            <div className={classes.caption}>Suspect</div>
-            <Text className={classes.body}>{submission.suspectInfo}</Text>
+      <Stack gap="sm" mb="auto">
+        <div className={classes.entry}>
+          <div className={classes.caption}>
+            {KINDS[kind].name} · {formatRelativeDateTime(toCitizenTime(kind, submission.createdAt))}
           </div>
-        )}
-        {submission.photoIds.length > 0 && (
-          <PhotoGallery submissionId={id} photoIds={submission.photoIds} />
-        )}
-      </div>
-      {thread.map((entry, index) => (
-        <ThreadItem key={index} submission={submission} entry={entry} />
-      ))}
-    </Stack>
+          <Text size="lg" className={classes.body}>
+            {submission.description}
+          </Text>
+          {submission.suspectInfo && (
+            <div className={classes.suspect}>
+              <div className={classes.caption}>Suspect</div>
+              <Text className={classes.body}>{submission.suspectInfo}</Text>
+            </div>
+          )}
+          {submission.photoIds.length > 0 && (
+            <PhotoGallery submissionId={id} photoIds={submission.photoIds} />
+          )}
+        </div>
+        {thread.map((entry, index) => (
+          <ThreadItem key={index} submission={submission} entry={entry} />
+        ))}
+      </Stack>
+    </div>
   );
 }
 

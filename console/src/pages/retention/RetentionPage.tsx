@@ -1,4 +1,4 @@
-import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
+import { Group, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
 import { mdiDeleteClockOutline, mdiGavel, mdiShieldCheckOutline } from '@mdi/js';
 
 import { useRetentionPolicy } from '@/api/retention';
@@ -35,7 +35,7 @@ export function RetentionPage() {
 
   return (
     <Page title="Retention" description="How long closed tip-offs and complaints are kept.">
-      <Stack gap="lg" maw={720}>
+      <SimpleGrid cols={2} spacing="lg" maw={1200}>
         <QueryState query={query} skeleton={<LoadingState rowCount={4} />}>
           {(policy) => <RetentionForm policy={policy} />}
         </QueryState>
@@ -54,7 +54,7 @@ export function RetentionPage() {
             </Group>
           ))}
         </SectionCard>
-      </Stack>
+      </SimpleGrid>
     </Page>
   );
 }

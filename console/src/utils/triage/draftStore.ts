@@ -1,3 +1,5 @@
+const STORAGE_PREFIX = 'qapha.draft.';
+const MAX_DRAFT_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const IV_LENGTH = 12;
 
 export interface DraftStore {
@@ -16,12 +18,14 @@ export async function openDraftStore(staffId: string, draftKey: string): Promise
     'encrypt',
     'decrypt',
   ]);
-  const prefix = `qapha.draft.${staffId}.`;
+  const prefix = `${STORAGE_PREFIX}${staffId}.`;
   const drafts = new Map<string, string>();
   const listeners = new Set<() => void>();
 
-  for (const [storageKey, ciphertext] of Object.entries<string>(localStorage)) {
+  deleteExpiredDrafts();
+  for (const [storageKey, entry] of Object.entries<string>(localStorage)) {
     if (!storageKey.startsWith(prefix)) continue;
+    const [, ciphertext = ''] = entry.split(':');
     // A corrupt entry must not make the other drafts, or the inbox, unavailable.
     const text = await decryptText(key, ciphertext).catch(() => '');
     drafts.set(storageKey.slice(prefix.length), text);
@@ -35,13 +39,24 @@ export async function openDraftStore(staffId: string, draftKey: string): Promise
       if (text === '') return localStorage.removeItem(prefix + name);
       const ciphertext = await encryptText(key, text);
       // Encryptions can finish out of order, so only the current text is written.
-      if (drafts.get(name) === text) localStorage.setItem(prefix + name, ciphertext);
+      if (drafts.get(name) === text)
+        localStorage.setItem(prefix + name, `${Date.now()}:${ciphertext}`);
     },
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
   };
+}
+
+/** The server's retention purge cannot reach the browser, so abandoned drafts of all staff expire. */
+function deleteExpiredDrafts(): void {
+  for (const [storageKey, entry] of Object.entries<string>(localStorage)) {
+    const [savedAt] = entry.split(':');
+    if (storageKey.startsWith(STORAGE_PREFIX) && Date.now() - Number(savedAt) > MAX_DRAFT_AGE_MS) {
+      localStorage.removeItem(storageKey);
+    }
+  }
 }
 
 async function encryptText(key: CryptoKey, text: string): Promise<string> {
