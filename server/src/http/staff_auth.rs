@@ -12,7 +12,7 @@ use axum::{
     },
 };
 use axum_extra::extract::cookie::{Cookie, CookieJar, SameSite};
-use sea_orm::ActiveEnum;
+use sea_orm::{ActiveEnum, Iterable};
 
 use crate::{
     entities::staff::{StaffRole, staff_member},
@@ -22,6 +22,9 @@ use crate::{
 };
 
 pub const SESSION_COOKIE_NAME: &str = "qapha_session";
+
+/// A member of any role whose account has no pending step.
+pub struct AnyStaff;
 
 /// An operator, investigator or admin. Services narrow this to the records of the role.
 pub struct Triager(pub staff_member::Model);
@@ -68,6 +71,15 @@ impl FromRequestParts<AppState> for Session {
             extend_session(&state.database, &mut session).await?;
         }
         Ok(session)
+    }
+}
+
+impl FromRequestParts<AppState> for AnyStaff {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let roles: Vec<_> = StaffRole::iter().collect();
+        require_role(parts, state, &roles).await.map(|_| Self)
     }
 }
 

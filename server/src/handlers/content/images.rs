@@ -10,7 +10,7 @@ use crate::{
     error::ApiResult,
     http::{
         extract::{Json, Path},
-        staff_auth::Publisher,
+        staff_auth::{AnyStaff, Publisher},
         upload::{FileForm, FileUpload},
     },
     services::content::{Scope, images},
@@ -79,7 +79,7 @@ pub async fn upload_image(
 )]
 pub async fn get_staff_image(
     State(state): State<AppState>,
-    _: Publisher,
+    _: AnyStaff,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Response> {
     respond_with_image(&state, Scope::Staff, id, ImageSize::Full).await
@@ -96,7 +96,7 @@ pub async fn get_staff_image(
 )]
 pub async fn get_staff_thumbnail(
     State(state): State<AppState>,
-    _: Publisher,
+    _: AnyStaff,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Response> {
     respond_with_image(&state, Scope::Staff, id, ImageSize::Thumbnail).await

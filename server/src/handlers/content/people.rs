@@ -12,7 +12,7 @@ use crate::{
     error::ApiResult,
     http::{
         extract::{Json, Path, Query},
-        staff_auth::Publisher,
+        staff_auth::{AnyStaff, Publisher},
     },
     services::content::{Scope, people, person_publishing},
     state::AppState,
@@ -29,7 +29,7 @@ use crate::{
 )]
 pub async fn list_staff_people(
     State(state): State<AppState>,
-    _: Publisher,
+    _: AnyStaff,
     Query(query): Query<PeopleQuery>,
 ) -> ApiResult<Json<Page<StaffPerson>>> {
     people::list_people(&state.database.reader, Scope::Staff, &query)
@@ -48,7 +48,7 @@ pub async fn list_staff_people(
 )]
 pub async fn get_staff_person(
     State(state): State<AppState>,
-    _: Publisher,
+    _: AnyStaff,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<StaffPerson>> {
     people::get_person(&state.database.reader, Scope::Staff, id)
