@@ -167,18 +167,21 @@ fn define_search_table(name: &str) -> String {
 fn define_triggers() -> String {
     let add_new_row = build_bookkeeping_sql("NEW", 1);
     let remove_old_row = build_bookkeeping_sql("OLD", -1);
+    let extend_day = "
+        INSERT INTO intake_day VALUES (NEW.kind, date(NEW.created_at, '+2 hours'), NEW.key, NEW.key)
+        ON CONFLICT DO UPDATE
+        SET first_key = min(first_key, NEW.key), last_key = max(last_key, NEW.key)
+        WHERE NEW.key NOT BETWEEN first_key AND last_key;";
     format!(
         "CREATE TRIGGER submission_after_insert AFTER INSERT ON submission BEGIN
             {add_new_row}
-            INSERT INTO intake_day
-            VALUES (NEW.kind, date(NEW.created_at, '+2 hours'), NEW.key, NEW.key)
-            ON CONFLICT DO UPDATE
-            SET first_key = min(first_key, NEW.key), last_key = max(last_key, NEW.key);
+            {extend_day}
         END;
 
         CREATE TRIGGER submission_after_update AFTER UPDATE ON submission BEGIN
             {remove_old_row}
             {add_new_row}
+            {extend_day}
         END;
 
         CREATE TRIGGER submission_after_delete AFTER DELETE ON submission BEGIN

@@ -5,7 +5,7 @@ use qapha_server::{dto::staff::NewStaffMember, services::staff::members::create_
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestClient, TestResponse};
+use super::{TestApp, TestClient, TestResponse, submissions::merge_json};
 
 pub const STAFF_PASSWORD: &str = "correct horse battery staple";
 
@@ -53,4 +53,22 @@ impl TestClient {
     pub async fn read_session(&self) -> Value {
         self.get("/staff/sessions/current").await.expect_json(200)
     }
+
+    /// `member` is a session or a staff member; `overrides` are the fields to change.
+    pub async fn change_member(&self, member: &Value, overrides: Value) -> TestResponse {
+        let path = format!("/staff/members/{}", member["id"].as_str().unwrap());
+        let current = json!({"name": member["name"], "role": member["role"], "isDisabled": false});
+        self.put(&path, &merge_json(current, overrides)).await
+    }
+
+    /// Returns the temporary password.
+    pub async fn reset_member(&self, member: &Value) -> String {
+        let path = format!("/staff/members/{}/reset", member["id"].as_str().unwrap());
+        let login = self.post(&path, &json!({})).await.expect_json(200);
+        login["temporaryPassword"].as_str().unwrap().to_owned()
+    }
+}
+
+pub fn pluck_field(items: &[Value], field: &str) -> Vec<Value> {
+    items.iter().map(|item| item[field].clone()).collect()
 }

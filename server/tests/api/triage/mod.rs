@@ -1,1 +1,14 @@
-
+mod assignment;
+mod audit;
+mod duplicates;
+mod fixture;
+mod inbox;
+mod overview;
+mod phone;
+mod referrals;
+mod retention;
+mod roles;
+mod search;
+mod status;
+mod templates;
+mod thread;
