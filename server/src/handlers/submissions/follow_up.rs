@@ -5,7 +5,7 @@ use crate::{
     dto::submissions::{NewMessage, Outcome, RecoveryRequest, Submission, SubmissionMessage},
     error::ApiResult,
     http::extract::{Json, Path},
-    services::submissions::{identity::Uid, reading, recovery, update},
+    services::submissions::{identity::Uid, reading, recovery, update::Update},
     state::AppState,
 };
 
@@ -51,7 +51,9 @@ pub async fn create_update(
     Path(id): Path<Uuid>,
     Json(input): Json<NewMessage>,
 ) -> ApiResult<Outcome<SubmissionMessage>> {
-    update::create_update(&state, uid, id, input).await
+    let update = Update::new(uid, id, input)?;
+    let queue = &state.submissions.update_queue;
+    queue.commit_update(&state.database, update).await
 }
 
 /// Move a submission to this token

@@ -11,12 +11,13 @@ pub mod reference;
 pub mod thread;
 pub mod tip_off;
 pub mod update;
+mod update_queue;
 
 use std::time::Duration;
 
 use chrono::{DateTime, Utc};
 
-use self::{identity::TokenSigner, pin::PinHasher};
+use self::{identity::TokenSigner, pin::PinHasher, update_queue::UpdateQueue};
 use crate::{
     calendar::{get_current_date, get_current_time, to_start_of_day},
     config::Config,
@@ -30,6 +31,7 @@ const EXPIRY_INTERVAL: Duration = Duration::from_secs(60);
 pub struct SubmissionsState {
     pub token_signer: TokenSigner,
     pub pin_hasher: PinHasher,
+    pub update_queue: UpdateQueue,
 }
 
 impl SubmissionsState {
@@ -37,6 +39,7 @@ impl SubmissionsState {
         Self {
             token_signer: TokenSigner::new(&config.secret_key),
             pin_hasher: PinHasher::new(&config.secret_key),
+            update_queue: UpdateQueue::default(),
         }
     }
 }

@@ -17,7 +17,6 @@ use crate::{
     dto::submissions::{NewMessage, Outcome, SubmissionMessage},
     entities::submissions::{MessageAuthor, SubmissionKind, SubmissionStatus, message, submission},
     error::{ApiError, ApiResult, ErrorCode},
-    state::AppState,
     validation::Validator,
 };
 
@@ -31,54 +30,60 @@ struct Parent {
     updated_at: DateTime<Utc>,
 }
 
-pub async fn create_update(
-    state: &AppState,
+pub type UpdateResult = ApiResult<Outcome<SubmissionMessage>>;
+
+/// A validated update.
+pub struct Update {
     uid: Uid,
     submission_id: Uuid,
     input: NewMessage,
-) -> ApiResult<Outcome<SubmissionMessage>> {
-    let mut validator = Validator::default();
-    let body = validator.check_text("body", &input.body, 1..=MAX_MESSAGE_LENGTH);
-    validator.finish()?;
-    let input = NewMessage { body, ..input };
-
-    let transaction = state.database.begin_write().await?;
-    let outcome = store_update(&transaction, uid, submission_id, input).await?;
-    transaction.commit().await?;
-    Ok(outcome)
 }
 
-async fn store_update(
-    transaction: &DatabaseTransaction,
-    uid: Uid,
-    submission_id: Uuid,
-    input: NewMessage,
-) -> ApiResult<Outcome<SubmissionMessage>> {
-    let parent = find_parent(transaction, &uid, submission_id).await?;
-    let to_response = |message| SubmissionMessage::new(message, submission_id, parent.kind);
-    // The replay check comes first: an update stored before the closure was delivered.
-    if let Some(message) = find_replayed_message(transaction, parent.key, input.id).await? {
-        return Ok(Outcome::Replayed(to_response(message)));
+impl Update {
+    pub fn new(uid: Uid, submission_id: Uuid, mut input: NewMessage) -> ApiResult<Self> {
+        let mut validator = Validator::default();
+        input.body = validator.check_text("body", &input.body, 1..=MAX_MESSAGE_LENGTH);
+        validator.finish()?;
+        Ok(Self {
+            uid,
+            submission_id,
+            input,
+        })
     }
-    if parent.status == SubmissionStatus::Closed {
-        return Err(ApiError::new(
-            ErrorCode::SubmissionClosed,
-            "the submission is Closed",
-        ));
+
+    /// Other updates share `transaction`, so every refusal must come before the first write.
+    pub(super) async fn store_message(self, transaction: &DatabaseTransaction) -> UpdateResult {
+        let Self {
+            uid,
+            submission_id,
+            input,
+        } = self;
+        let parent = find_parent(transaction, &uid, submission_id).await?;
+        let to_response = |message| SubmissionMessage::new(message, submission_id, parent.kind);
+        // The replay check comes first: an update stored before the closure was delivered.
+        if let Some(message) = find_replayed_message(transaction, parent.key, input.id).await? {
+            return Ok(Outcome::Replayed(to_response(message)));
+        }
+        if parent.status == SubmissionStatus::Closed {
+            return Err(ApiError::new(
+                ErrorCode::SubmissionClosed,
+                "the submission is Closed",
+            ));
+        }
+        if let Some(photo_id) = input.photo_id {
+            attach_photo(transaction, &uid, photo_id, parent.key, "photoId").await?;
+        }
+        let content = MessageContent {
+            id: input.id,
+            staff_id: None,
+            body: input.body,
+            photo_id: input.photo_id,
+            created_at: get_recorded_time(parent.kind),
+        };
+        let message = append_message(transaction, parent.key, content).await?;
+        mark_updated(transaction, &parent, message.created_at).await?;
+        Ok(Outcome::Created(to_response(message)))
     }
-    if let Some(photo_id) = input.photo_id {
-        attach_photo(transaction, &uid, photo_id, parent.key, "photoId").await?;
-    }
-    let content = MessageContent {
-        id: input.id,
-        staff_id: None,
-        body: input.body,
-        photo_id: input.photo_id,
-        created_at: get_recorded_time(parent.kind),
-    };
-    let message = append_message(transaction, parent.key, content).await?;
-    mark_updated(transaction, &parent, message.created_at).await?;
-    Ok(Outcome::Created(to_response(message)))
 }
 
 async fn find_parent(transaction: &DatabaseTransaction, uid: &Uid, id: Uuid) -> ApiResult<Parent> {
