@@ -4,6 +4,7 @@ use serde_json::{Value, json};
 
 use crate::support::{
     TestApp, count_status,
+    staff::StaffRole,
     submissions::{get_submission_path, start_with_tip_off},
 };
 
@@ -209,7 +210,7 @@ async fn fifty_concurrent_wrong_pins_get_five_verifications() {
 }
 
 #[tokio::test]
-async fn the_new_owner_can_send_an_update_with_a_photo() {
+async fn staff_see_a_photo_sent_after_recovery() {
     let (app, _old_owner, receipt) = start_with_tip_off().await;
     let new_owner = app.create_citizen().await;
     new_owner
@@ -223,8 +224,12 @@ async fn the_new_owner_can_send_an_update_with_a_photo() {
         .await
         .expect_status(201);
 
-    new_owner
-        .get(&format!("/media/{photo_id}"))
+    let operator = app.sign_in_as(StaffRole::Operator).await;
+    let path = format!("/staff{}", get_submission_path(&receipt));
+    let detail = operator.get(&path).await.expect_json(200);
+    assert_eq!(detail["thread"][0]["photoId"], photo_id);
+    operator
+        .get(&format!("{path}/photos/{photo_id}"))
         .await
         .expect_status(200);
 }
