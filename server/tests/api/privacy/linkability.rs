@@ -4,6 +4,7 @@ use std::collections::BTreeSet;
 
 use regex::Regex;
 use serde_json::json;
+use uuid::Uuid;
 
 use crate::support::{TestApp, TestClient, database::StoredRow};
 
@@ -51,7 +52,9 @@ fn collect_values(rows: &[StoredRow], pattern: &str) -> BTreeSet<String> {
 
 /// UUIDs, HMACs, refs and PIN hashes.
 fn collect_identifiers(rows: &[StoredRow]) -> BTreeSet<String> {
-    let identifiers = collect_values(rows, r"^(X'([0-9A-F]{32}){1,2}'|'[TC]P\w{6}'|'\$2b.*')$");
+    let mut identifiers = collect_values(rows, r"^(X'([0-9A-F]{32}){1,2}'|'[TC]P\w{6}'|'\$2b.*')$");
+    // The inbox counters store "unassigned" as the nil UUID.
+    identifiers.remove(&format!("X'{}'", Uuid::nil().simple()));
     assert!(!identifiers.is_empty());
     identifiers
 }
