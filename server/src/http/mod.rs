@@ -29,8 +29,8 @@ use crate::{
     state::AppState,
 };
 
-/// Upload and import routes raise this limit.
-pub const MAX_BODY_BYTES: usize = 256 * 1024;
+/// Fits the longest text field with every character escaped. Upload and import routes raise it.
+pub const MAX_BODY_BYTES: usize = 64 * 1024;
 
 /// The routes of every domain behind the shared middleware.
 pub fn build_app(state: AppState) -> Router {
