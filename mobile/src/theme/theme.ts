@@ -1,9 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme as usePaperTheme,
-} from 'react-native-paper';
+import { configureFonts, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { darkColors, darkTints, lightColors, lightTints } from './colors';
 import type { Colors, Tint, Tints } from './colors';
@@ -22,16 +17,14 @@ export type ColorName = keyof Colors | Tint;
 
 function createPaperTheme(tokens: Theme) {
   const { colors, tints, isDark } = tokens;
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    dark: isDark,
     tokens,
     // The family name selects the weight; a numeric weight makes Android fall back to Roboto.
     fonts: configureFonts({
       config: { fontFamily: fonts.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
       primary: colors.focus,
       onPrimary: colors.card,
       primaryContainer: tints.blue.fill,

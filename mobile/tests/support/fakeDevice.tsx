@@ -22,6 +22,23 @@ function createFakePermission(permissions, name) {
   };
 }
 
+let testIndex = 0;
+afterEach(() => {
+  testIndex += 1;
+});
+
+/** Never resolves after its test has ended, so that no write lands in the next test's storage. */
+function createTestScopedEncryption() {
+  const ownerTestIndex = testIndex;
+  return {
+    ...webCryptoEncryption,
+    async encryptText(plaintext, key) {
+      const ciphertext = await webCryptoEncryption.encryptText(plaintext, key);
+      return testIndex === ownerTestIndex ? ciphertext : new Promise(() => {});
+    },
+  };
+}
+
 function FakeCamera({ ref, onReady }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => SAMPLE_PHOTO }));
   useEffect(() => onReady(), [onReady]);
@@ -50,7 +67,7 @@ export function createFakeDevice() {
       setItem: jest.fn(async (key, value) => void keychain.set(key, value)),
       removeItem: jest.fn(async (key) => void keychain.delete(key)),
     },
-    encryption: { ...webCryptoEncryption },
+    encryption: createTestScopedEncryption(),
     files: {
       readFile: jest.fn(async (name) => files.get(name) ?? null),
       writeFile: jest.fn(async (name, content) => void files.set(name, content)),

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -40,6 +42,8 @@ jest.mock('expo-linking', () => ({
 }));
 
 beforeEach(async () => {
+  // Lets the previous test's app finish its storage writes, also under fake timers.
+  await waitForImmediate();
   jest.clearAllMocks();
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
 });
