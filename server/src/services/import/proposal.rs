@@ -5,14 +5,14 @@ use super::{
     columns::Columns,
     headers::find_header_role,
     stations, stats,
-    table::{Row, TableFile, format_column_letter},
+    table::{Row, TableFile, format_column_letter, is_true_of_most_cells},
     wording::{join_examples, quote_text, shorten_text},
 };
 use crate::{
     dto::import::{
         ColumnAssignment, ColumnMapping, ColumnProposal, ColumnRole, ImportKind, ProposedColumn,
     },
-    services::stations::rules::remove_duplicates,
+    services::stations::{names::parse_province, rules::remove_duplicates},
 };
 
 const HEADER_SEARCH_ROW_COUNT: usize = 50;
@@ -142,6 +142,7 @@ impl Sample {
         if self.kind == ImportKind::Stats {
             stats::propose_count_roles(&mut roles, header, &self.rows[header_index + 1..]);
         }
+        propose_province_role(&mut roles, &self.rows[header_index + 1..]);
         roles
     }
 
@@ -181,6 +182,21 @@ impl Sample {
             ImportKind::Stats => stats::check_layout(&columns, &self.rows[header_index + 1..])?,
         }
         Ok(columns)
+    }
+}
+
+/// Recognises a column of provinces under any header by its values.
+fn propose_province_role(roles: &mut [ColumnRole], rows: &[Row]) {
+    let has_names = roles.contains(&ColumnRole::Name) || roles.contains(&ColumnRole::Region);
+    if !has_names || roles.contains(&ColumnRole::Province) {
+        return;
+    }
+    let holds_provinces =
+        |index| is_true_of_most_cells(rows, index, |cell| parse_province(cell).is_some());
+    if let Some(index) = (0..roles.len())
+        .find(|&index| roles[index] == ColumnRole::Ignored && holds_provinces(index))
+    {
+        roles[index] = ColumnRole::Province;
     }
 }
 

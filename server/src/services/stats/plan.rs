@@ -142,6 +142,8 @@ impl Planner<'_> {
                     .filter(|&value| self.compare_count(count.key, value, is_sum, stored));
             }
             report_progress(region_index as f32 / self.plan.catalog.region_ids.len() as f32);
+            // New regions need no query, so the loop would otherwise never yield to requests.
+            tokio::task::yield_now().await;
         }
         counts.retain(|count| count.value.is_some());
         Ok(counts)

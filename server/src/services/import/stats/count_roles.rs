@@ -6,7 +6,7 @@ use crate::{
     services::{
         import::{
             headers::can_name_category,
-            table::{Row, is_missing_value},
+            table::{Row, is_true_of_most_cells},
         },
         stations::names::{parse_province, to_name_key},
         stats::{category::Category, period::Period, region::is_country_name},
@@ -75,13 +75,4 @@ fn holds_counts(rows: &[Row], index: usize) -> bool {
     is_true_of_most_cells(rows, index, |cell| {
         parse_count(cell, true) != Err(CountError::Invalid)
     })
-}
-
-fn is_true_of_most_cells(rows: &[Row], index: usize, predicate: impl Fn(&str) -> bool) -> bool {
-    let cells = || {
-        rows.iter()
-            .map(|row| row.get_cell(index))
-            .filter(|cell| !is_missing_value(cell))
-    };
-    cells().filter(|cell| predicate(cell)).count() * 2 > cells().count()
 }

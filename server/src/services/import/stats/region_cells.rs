@@ -17,14 +17,19 @@ use crate::{
 pub const TOTAL_ROW: RowError = RowError::Ignored("a total that does not say what it covers");
 const DISTRICT_ROW: RowError = RowError::Ignored("district level, which the app does not show");
 const DISTRICT_WORDS: [&str; 3] = ["district", "cluster", "municipality"];
-const TOTAL_WORDS: [&str; 5] = ["total", "totals", "subtotal", "totaal", "all"];
+const TOTAL_WORDS: [&str; 4] = ["total", "totals", "subtotal", "totaal"];
 
 /// Whether `cell` is a label such as "Total", "Grand total", "Gauteng total" or "All stations".
 pub fn is_total_label(cell: &str) -> bool {
-    !is_country_name(cell)
-        && split_words(cell)
-            .iter()
-            .any(|word| TOTAL_WORDS.contains(&word.as_str()))
+    let words = split_words(cell);
+    let has_total_word = words
+        .iter()
+        .any(|word| TOTAL_WORDS.contains(&word.as_str()));
+    let covers_all = matches!(
+        words.concat().as_str(),
+        "all" | "allstations" | "allprovinces"
+    );
+    covers_all || (has_total_word && !is_country_name(cell))
 }
 
 pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {

@@ -129,6 +129,16 @@ pub fn is_missing_value(cell: &str) -> bool {
         .any(|marker| marker.eq_ignore_ascii_case(cell))
 }
 
+/// Whether more than half of the values in column `index` satisfy `predicate`.
+pub fn is_true_of_most_cells(rows: &[Row], index: usize, predicate: impl Fn(&str) -> bool) -> bool {
+    let cells = || {
+        rows.iter()
+            .map(|row| row.get_cell(index))
+            .filter(|cell| !is_missing_value(cell))
+    };
+    cells().filter(|cell| predicate(cell)).count() * 2 > cells().count()
+}
+
 /// Formats a zero-based column index as a spreadsheet does: `A`, `Z`, `AA`.
 pub fn format_column_letter(index: usize) -> String {
     let letter = char::from(b'A' + (index % 26) as u8);

@@ -1,9 +1,6 @@
 //! Rows of an xlsx workbook, streamed so that a sheet is never held in memory.
 
-use std::{
-    fmt::Display,
-    io::{self, Cursor, Read},
-};
+use std::{fmt::Display, io::Cursor};
 
 use calamine::{DataRef, Reader, SheetType, SheetVisible, Xlsx};
 use zip::ZipArchive;
@@ -36,29 +33,24 @@ pub fn open_workbook(bytes: &[u8]) -> Result<Workbook<'_>, FileError> {
     Ok(workbook)
 }
 
-/// Inflates every part into a sink, because the sizes that a zip bomb declares can be false.
+/// Declared sizes suffice, because the zip reader fails on a part that exceeds its own.
 fn check_unpacked_size(bytes: &[u8]) -> Result<(), FileError> {
     let mut archive = ZipArchive::new(Cursor::new(bytes)).map_err(describe_damage)?;
-    let mut remaining_bytes = MAX_UNPACKED_BYTES;
+    let mut total_size = 0_u64;
     for index in 0..archive.len() {
-        let part = archive.by_index(index).map_err(describe_damage)?;
+        let part = archive.by_index_raw(index).map_err(describe_damage)?;
         let name = String::from_utf8_lossy(part.name_raw()).to_ascii_lowercase();
-        let (subject, stated_limit) = PART_BYTE_LIMITS
+        total_size = total_size.saturating_add(part.size());
+        let exceeded_limit = PART_BYTE_LIMITS
             .into_iter()
-            .find(|&(suffix, limit)| name.ends_with(suffix) && limit < remaining_bytes)
-            .unwrap_or(("content", MAX_UNPACKED_BYTES));
-        let limit = stated_limit.min(remaining_bytes);
-        let size = match part.size() {
-            declared_size if declared_size > limit => declared_size,
-            _ => io::copy(&mut part.take(limit + 1), &mut io::sink()).map_err(describe_damage)?,
-        };
-        if size > limit {
+            .find(|&(suffix, limit)| name.ends_with(suffix) && part.size() > limit)
+            .or((total_size > MAX_UNPACKED_BYTES).then_some(("content", MAX_UNPACKED_BYTES)));
+        if let Some((subject, limit)) = exceeded_limit {
             return Err(FileError(format!(
                 "The workbook’s {subject} unpacks to more than {} MB. Save the sheet as CSV.",
-                stated_limit / MEGABYTE
+                limit / MEGABYTE
             )));
         }
-        remaining_bytes -= size;
     }
     Ok(())
 }
@@ -89,9 +81,11 @@ pub fn read_rows<'a>(
         .worksheet_cells_reader(sheet_name)
         .map_err(describe_damage)?;
     let row_count = reader.dimensions().end.0 as f32 + 1.0;
+    // The reader fails if it is called again after its last cell.
+    let mut cells = std::iter::from_fn(move || reader.next_cell().transpose()).fuse();
     let mut open_row: Option<Row> = None;
     let mut read_row = move || {
-        while let Some(cell) = reader.next_cell().map_err(describe_damage)? {
+        while let Some(cell) = cells.next().transpose().map_err(describe_damage)? {
             if matches!(cell.get_value(), DataRef::Empty) {
                 continue;
             }
