@@ -1,1 +1,13 @@
-
+mod atomicity;
+mod command;
+mod formats;
+mod jobs;
+mod limits;
+mod real_files;
+mod stations;
+mod stats_invalid;
+mod stats_layouts;
+mod stats_sums;
+mod stats_updates;
+pub mod support;
+mod workbooks;

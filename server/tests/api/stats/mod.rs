@@ -1,1 +1,2 @@
-
+mod correction;
+mod series;
