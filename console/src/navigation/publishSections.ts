@@ -39,14 +39,29 @@ export const PUBLISH_SECTIONS: Section[] = [
     label: 'Stations',
     icon: mdiMapMarkerRadiusOutline,
     roles: PUBLISHING_ROLES,
-    routes: [],
+    routes: [
+      createLazyRoute('', async () => (await import('@/pages/stations/StationsPage')).StationsPage),
+      createLazyRoute(
+        'import',
+        async () => (await import('@/pages/import/ImportPage')).StationImportPage,
+      ),
+    ],
   },
   {
     path: '/statistics',
     label: 'Statistics',
     icon: mdiChartBar,
     roles: PUBLISHING_ROLES,
-    routes: [],
+    routes: [
+      createLazyRoute(
+        '',
+        async () => (await import('@/pages/stats/StatisticsPage')).StatisticsPage,
+      ),
+      createLazyRoute(
+        'import',
+        async () => (await import('@/pages/import/ImportPage')).StatisticsImportPage,
+      ),
+    ],
   },
   {
     path: '/pages',

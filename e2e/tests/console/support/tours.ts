@@ -11,6 +11,7 @@ import {
 } from './accounts';
 import { clickButton } from './content';
 import { CONTENT_TOURS } from './contentTours';
+import { DIRECTORY_TOURS } from './directoryTours';
 import {
   addNote,
   chooseOption,
@@ -47,6 +48,7 @@ export const TOURS: Tour[] = [
   { name: 'staff', role: 'admin', visitStates: visitStaffStates },
   { name: 'overview, audit log and retention', role: 'admin', visitStates: visitReportStates },
   ...CONTENT_TOURS,
+  ...DIRECTORY_TOURS,
 ];
 
 function waitForText(page: Page, text: string) {
