@@ -153,14 +153,16 @@ fn define_search_queue_table() -> TableCreateStatement {
         .take()
 }
 
-/// A contentless index: it stores tokens but no copy of the text.
+/// A contentless index: it stores tokens but no copy of the text. Its pages are small because a
+/// newest-first search decodes a whole page for each seek.
 fn define_search_table(name: &str) -> String {
     format!(
         "CREATE VIRTUAL TABLE {name} USING fts5(
             words, facets,
             content = '', contentless_delete = 1,
             tokenize = 'porter unicode61 remove_diacritics 2'
-        )"
+        );
+        INSERT INTO {name} ({name}, rank) VALUES ('pgsz', 1000);"
     )
 }
 
