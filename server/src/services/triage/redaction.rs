@@ -14,13 +14,16 @@ const NATIONAL_NUMBER_LENGTH: usize = 9;
 
 /// Only the whole name is removed: a suspect may share the reporter's surname.
 pub fn redact_reporter(text: &str, submission: &submission::Model) -> ApiResult<String> {
+    let name = submission.reporter_name.as_deref();
+    // An initial identifies nobody, and "A" or "I" would match ordinary words.
+    let name = name.filter(|name| name.chars().count() > 1);
     let patterns = [
         submission.reporter_email.as_deref().map(escape),
         submission
             .reporter_phone
             .as_deref()
             .map(build_phone_pattern),
-        submission.reporter_name.as_deref().map(build_name_pattern),
+        name.map(build_name_pattern),
     ];
     let mut text = text.to_owned();
     for pattern in patterns.into_iter().flatten() {

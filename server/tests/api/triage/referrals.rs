@@ -86,6 +86,20 @@ async fn reporter_details_are_removed_from_the_summary() {
 }
 
 #[tokio::test]
+async fn an_initial_or_a_pattern_as_the_name_removes_no_other_text() {
+    let fixture = Fixture::start().await;
+    for name in ["A", ".*", "("] {
+        let fields = json!({"anonymous": false, "reporterName": name});
+        let tip_off = fixture.citizen.send_tip_off(fields).await;
+
+        let sheet =
+            refer_submission(&fixture, &tip_off, json!({"summary": "A man has a gun."})).await;
+
+        assert_eq!(sheet["referral"]["summary"], "A man has a gun.");
+    }
+}
+
+#[tokio::test]
 async fn a_photo_of_another_submission_is_refused() {
     let (fixture, tip_off) = Fixture::start_with_tip_off().await;
     let fields = json!({"photoIds": [fixture.citizen.upload_photo().await]});

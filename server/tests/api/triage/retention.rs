@@ -2,12 +2,14 @@ use chrono::{TimeDelta, Utc};
 use qapha_server::{
     calendar::get_current_date,
     entities::submissions::submission::Column,
-    services::triage::{retention::purge_submissions, search_index::update_search_index},
+    services::triage::{
+        retention::purge_submissions, search_index::update_search_index, spawn_background_tasks,
+    },
 };
 use serde_json::{Value, json};
 
 use super::fixture::{Fixture, build_referral, get_ref};
-use crate::support::{staff::pluck_field, submissions::get_submission_path};
+use crate::support::{staff::pluck_field, submissions::get_submission_path, wait_until};
 
 const MARKER_WORD: &str = "zqxjkvwmarkq";
 
@@ -119,6 +121,17 @@ async fn the_purge_deletes_what_the_preview_counted() {
         [&recent, &reopened, &held].map(get_ref)
     );
     assert_eq!(admin.read_inbox_summary().await["tipOffs"]["closed"], 2);
+}
+
+#[tokio::test]
+async fn the_server_purges_without_a_request() {
+    let (fixture, tip_off) = Fixture::start_with_tip_off().await;
+    close_days_ago(&fixture, &tip_off, 40).await;
+    set_retention(&fixture, 30).await;
+
+    spawn_background_tasks(&fixture.app.state);
+
+    wait_until(async || fixture.app.count_rows("submission").await == 0).await;
 }
 
 #[tokio::test]

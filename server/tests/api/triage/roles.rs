@@ -1,5 +1,6 @@
 //! Operators read ordinary tip-offs. Investigators read complaints and tip-offs about the police.
 
+use qapha_server::calendar::get_current_date;
 use serde_json::{Value, json};
 
 use super::fixture::{Fixture, build_referral, format_staff_path, get_ref, list_versioned_changes};
@@ -79,7 +80,7 @@ async fn no_view_filter_or_search_shows_a_restricted_tip_off() {
 async fn no_count_reveals_a_restricted_submission() {
     let fixture = Fixture::start().await;
     let operator = fixture.app.sign_in_as(StaffRole::Operator).await;
-    let to = qapha_server::calendar::get_current_date();
+    let to = get_current_date();
     let read_counts = async || {
         let overview = operator.get(&format!("/staff/overview?to={to}")).await;
         [
