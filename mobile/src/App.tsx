@@ -27,6 +27,7 @@ export interface AppProps {
 
 export function App({ adapters, apiUrl }: AppProps) {
   const [services] = useState(() => createAppServices(adapters, apiUrl));
+  const { queryClient, persistOptions, navigationRef } = services;
   const isDark = useColorScheme() === 'dark';
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
   const isReady = areFontsLoaded || fontError !== null;
@@ -43,19 +44,13 @@ export function App({ adapters, apiUrl }: AppProps) {
   if (!isReady) return null;
   return (
     <ServicesContext value={services}>
-      <PersistQueryClientProvider
-        client={services.queryClient}
-        persistOptions={services.persistOptions}
-      >
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <UiProviders isDark={isDark}>
           <StatusBar style="auto" />
           <SubmissionsProvider>
             <ProfileProvider>
               <CrashBoundary crashReporter={adapters.crashReporter}>
-                <NavigationContainer
-                  ref={services.navigationRef}
-                  theme={isDark ? DarkTheme : DefaultTheme}
-                >
+                <NavigationContainer ref={navigationRef} theme={isDark ? DarkTheme : DefaultTheme}>
                   <RootStack />
                   <ContentSync />
                 </NavigationContainer>

@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '@/i18n';
@@ -16,7 +17,7 @@ interface UiProvidersProps {
 export function UiProviders({ isDark, children }: UiProvidersProps) {
   // The hook merges into Paper's MD3 defaults. Importing `MD3LightTheme` instead would bundle
   // every Paper component, because Paper's Babel plugin has no mapping for it.
-  const theme = usePaperTheme(isDark ? paperThemes.dark : paperThemes.light);
+  const theme = usePaperTheme<MD3Theme>(isDark ? paperThemes.dark : paperThemes.light);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
