@@ -12,7 +12,7 @@ import type { IconName } from '@/types/icons';
 interface PublicImageProps {
   /** Relative to the API. */
   path: string;
-  /** Shown while `path` loads, and instead of it when offline. */
+  /** Shown while `path` loads, instead of it when offline, and blurred behind it. */
   thumbnailPath?: string;
   /** Omit for a decorative image. */
   label?: string;
@@ -22,6 +22,8 @@ interface PublicImageProps {
   isPersisted?: boolean;
   style: StyleProp<ViewStyle>;
 }
+
+const BACKDROP_BLUR_RADIUS = 24;
 
 export function PublicImage({
   path,
@@ -38,6 +40,19 @@ export function PublicImage({
   // Offline, the disk cache can be read without adding to it.
   const cachePolicy = isPersisted || !isOnline ? 'memory-disk' : 'memory';
 
+  function renderLayer(url: string, layerFit: ImageContentFit, blurRadius?: number) {
+    return (
+      <Image
+        source={{ uri: http.getUri({ url }) }}
+        accessibilityLabel=""
+        cachePolicy={cachePolicy}
+        contentFit={layerFit}
+        blurRadius={blurRadius}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+
   return (
     <View
       accessible={Boolean(label)}
@@ -46,16 +61,9 @@ export function PublicImage({
       style={[styles.frame, style]}
     >
       <Icon name={fallbackIcon} size={32} color="textSecondary" />
-      {[thumbnailPath, path].filter(Boolean).map((url) => (
-        <Image
-          key={url}
-          source={{ uri: http.getUri({ url }) }}
-          accessibilityLabel=""
-          cachePolicy={cachePolicy}
-          contentFit={contentFit}
-          style={StyleSheet.absoluteFill}
-        />
-      ))}
+      {thumbnailPath && renderLayer(thumbnailPath, 'cover', BACKDROP_BLUR_RADIUS)}
+      {thumbnailPath && renderLayer(thumbnailPath, contentFit)}
+      {renderLayer(path, contentFit)}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Sheet } from '@/components/common';
+import { ListRow, Sheet, Text } from '@/components/common';
 import { OptionList } from '@/components/common/OptionList';
 import { useProfile, useProfileActions } from '@/hooks/profile/useProfile';
 import { useProvinceOptions } from '@/hooks/useProvinceOptions';
@@ -27,6 +27,7 @@ export function HomeProvinceRow() {
         onClose={() => setIsOpen(false)}
         isScrollable={false}
       >
+        <Text variant="secondary">{t('province.explanation')}</Text>
         <OptionList
           label={t('province.title')}
           options={options}

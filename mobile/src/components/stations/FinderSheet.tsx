@@ -93,9 +93,9 @@ const useStyles = createStyles(({ colors }) => ({
   },
   header: {
     minHeight: sizes.touchTarget,
-    gap: spacing.md + 2,
-    paddingTop: spacing.sm + 2,
-    paddingBottom: spacing.xs,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
     paddingHorizontal: GUTTER,
   },
   handle: {

@@ -28,6 +28,8 @@ export const StationRow = memo(function StationRow({
   const location = station.address ?? t(`common:provinces.${station.province}`);
   const distance = distanceKm === undefined ? undefined : formatDistance(distanceKm);
   const isSatellite = station.kind === 'satellite';
+  // Green reads as "open now", which is certain only for a station that never closes.
+  const hoursTint = station.hours?.startsWith('24') ? 'green' : 'grey';
 
   return (
     <View>
@@ -56,7 +58,7 @@ export const StationRow = memo(function StationRow({
           {(Boolean(station.hours) || isSatellite || hasVictimSupport(station)) && (
             <View style={styles.chips}>
               {station.hours ? (
-                <Chip label={station.hours} tint="green" icon="clock-outline" />
+                <Chip label={station.hours} tint={hoursTint} icon="clock-outline" />
               ) : null}
               {hasVictimSupport(station) && (
                 <Chip label={t('filters.victimSupport')} tint="violet" icon="hand-heart-outline" />

@@ -42,16 +42,16 @@ export function PeriodPickers({ series, comparison, onChange }: PeriodPickersPro
   }
 
   return (
-    <View style={[styles.container, !isCompactLayout && styles.row]}>
+    <View style={isCompactLayout ? styles.column : styles.row}>
       {renderPicker('earlier')}
-      {!isCompactLayout && <Icon name="arrow-right" size={20} />}
+      {!isCompactLayout && <Icon name="arrow-right" size={18} />}
       {renderPicker('later')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm - 2 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   picker: { flex: 1 },
 });

@@ -38,6 +38,7 @@ export function useStationFinder(initialFilter: StationFilter, position: Coordin
     ...criteria,
     query,
     results,
+    isAlphabetical,
     // The best match is selected by default; the first station of the alphabet is not one.
     selectedIndex: chosenIndex === -1 && !isAlphabetical ? 0 : chosenIndex,
     focusPoints: getFocusPoints(),

@@ -22,7 +22,7 @@ import { PERSON_KINDS } from '@/services/api/people';
 import { spacing } from '@/theme';
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'common']);
   const [kind, setKind] = useState<PersonKind>('missing');
   const [searchText, setSearchText] = useState('');
   const [province, setProvince] = useState<Province>();
@@ -52,12 +52,19 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
     </View>
   );
 
-  const emptyState = (
+  const emptyState = isFiltered ? (
     <EmptyState
       icon="account-search-outline"
-      title={t(isFiltered ? 'noMatches.title' : `empty.${kind}`)}
-      message={t(isFiltered ? 'noMatches.message' : 'empty.message')}
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
       action={province && { label: t('noMatches.action'), onPress: () => setProvince(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon="account-check-outline"
+      title={t(`empty.${kind}`)}
+      message={t('empty.message')}
+      action={{ label: t('common:actions.checkAgain'), onPress: query.refetch }}
     />
   );
 

@@ -33,7 +33,11 @@ export function StationFinderScreen({ navigation, route }: ScreenProps<'StationF
   // Until the permission is known, the list would flash in alphabetical order.
   const isChecking = status === 'checking';
   const results = isChecking ? [] : finder.results;
-  const isListPrimary = !map.isAvailable || status === 'denied' || status === 'servicesDisabled';
+  const isLoading = isChecking || (!query.data && query.fetchStatus === 'fetching');
+  const isEmpty = results.length === 0 && !isLoading;
+  const isListPrimary =
+    !map.isAvailable || isEmpty || status === 'denied' || status === 'servicesDisabled';
+  const hasLocationNotice = !isChecking && status !== 'found' && finder.isAlphabetical && !isEmpty;
 
   useFocusEffect(
     useCallback(() => {
@@ -121,10 +125,7 @@ export function StationFinderScreen({ navigation, route }: ScreenProps<'StationF
           results={results}
           selectedIndex={selectedIndex}
           notice={
-            !position &&
-            !searchText &&
-            status !== 'checking' &&
-            status !== 'found' && <LocationNotice status={status} onRequest={requestPosition} />
+            hasLocationNotice && <LocationNotice status={status} onRequest={requestPosition} />
           }
           emptyState={isChecking ? <StationListSkeleton /> : emptyState}
           onOpen={openStation}
