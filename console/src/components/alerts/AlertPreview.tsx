@@ -72,7 +72,7 @@ export function AlertPreview({ values, publishedAt }: AlertPreviewProps) {
       {parseLocation(values.location) && (
         <>
           <Notice tint="gray" icon={mdiMapMarker}>
-            A map with a pin at {values.location}
+            A map with a pin appears here.
           </Notice>
           <PreviewButton icon={mdiMapOutline} label="Open in maps" />
         </>

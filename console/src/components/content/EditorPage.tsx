@@ -51,6 +51,14 @@ export function EditorPage({
   const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
 
   function submitForm(event: SubmitEvent<HTMLFormElement>) {
+    // A partly typed date has an empty value, and would be saved as no date.
+    const inputs = [...event.currentTarget.querySelectorAll('input')];
+    const incompleteInput = inputs.find((input) => input.validity.badInput);
+    if (incompleteInput) {
+      event.preventDefault();
+      incompleteInput.reportValidity();
+      return;
+    }
     flushSync(() => onSubmit(event));
     formRef.current?.querySelector<HTMLElement>('[aria-invalid="true"], [data-invalid]')?.focus();
   }

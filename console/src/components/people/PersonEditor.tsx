@@ -85,7 +85,7 @@ export function PersonEditor({ person }: PersonEditorProps) {
           />
           <TextInput
             label="Case number"
-            placeholder="CAS 41/01/2027"
+            description="For example, CAS 41/01/2027."
             {...form.getInputProps('caseNumber')}
           />
           <TextInput

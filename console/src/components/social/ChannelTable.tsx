@@ -25,7 +25,7 @@ export function ChannelTable({ channels }: ChannelTableProps) {
   const reorder = useReorderChannels();
 
   function moveChannel(channel: SocialChannel, newIndex: number) {
-    if (reorder.isPending) return;
+    if (reorder.isPending || !channels[newIndex]) return;
     const otherChannels = channels.filter(({ id }) => id !== channel.id);
     const ids = otherChannels.toSpliced(newIndex, 0, channel).map(({ id }) => id);
     reorder.mutate(ids, { onError: showError });
@@ -41,7 +41,9 @@ export function ChannelTable({ channels }: ChannelTableProps) {
             icon={icon}
             label={`Move ${channel.platform} ${direction}`}
             variant="default"
-            disabled={!channels[index + offset]}
+            // `disabled` would drop the keyboard focus when the channel reaches an end.
+            aria-disabled={!channels[index + offset]}
+            mod={{ disabled: !channels[index + offset] }}
             onClick={() => moveChannel(channel, index + offset)}
           />
         ))}

@@ -17,12 +17,10 @@ import {
   getPreview,
 } from './content';
 import { createTipOff } from './records';
-import type { TOURS } from './tours';
-
-type TourContext = Parameters<(typeof TOURS)[number]['visitStates']>[0];
+import type { Tour, TourContext } from './tours';
 
 /** Drives the publishing pages through their states, for both axe and the screenshots. */
-export const CONTENT_TOURS: typeof TOURS = [
+export const CONTENT_TOURS: Tour[] = [
   { name: 'new alert', role: 'publisher', visitStates: visitNewAlertStates },
   { name: 'alert delivery and conflict', role: 'publisher', visitStates: visitDeliveryStates },
   { name: 'people', role: 'admin', visitStates: visitPeopleStates },
