@@ -40,7 +40,7 @@ test('a retry after a lost response publishes once', async ({ backend, openConso
   const page = await openConsole('publisher');
   await page.goto('/console/alerts/new');
   await fillMessage(page, title);
-  await page.getByText('Send a notification').click();
+  await page.getByRole('switch', { name: 'Send a notification' }).uncheck();
   await page.route('/staff/alerts', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
@@ -137,6 +137,17 @@ test('an invalid form focuses its first invalid field', async ({ openConsole }) 
   await clickButton(page, 'Publish');
 
   await expect(page.getByLabel('Title')).toBeFocused();
+});
+
+test('a partly typed expiry blocks publication', async ({ openConsole }) => {
+  const page = await openConsole('publisher');
+  await page.goto('/console/alerts/new');
+  await page.getByLabel('Expires').pressSequentially('01');
+  await fillMessage(page, 'Road closed');
+
+  await clickButton(page, 'Publish');
+
+  await expect(page.getByLabel('Expires')).toBeFocused();
 });
 
 test('a GBV page is previewed as text and published to its own module', async ({

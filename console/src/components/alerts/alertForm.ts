@@ -8,7 +8,8 @@ import { validateLength } from '@/utils/text';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 5000;
-const COORDINATES_PATTERN = /^(-?\d+(?:\.\d+)?)\s*[, ]\s*(-?\d+(?:\.\d+)?)$/;
+/** The lookahead refuses "-26,20", which is one number with a decimal comma. */
+const COORDINATES_PATTERN = /^(?!-?\d+,\d+$)(-?\d+(?:\.\d+)?)\s*[, ]\s*(-?\d+(?:\.\d+)?)$/;
 
 export type AlertValues = VersionedValues & {
   module: AlertModule;
