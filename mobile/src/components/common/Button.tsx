@@ -16,7 +16,6 @@ const CONTENT_COLORS = {
   text: 'accent',
   danger: 'onBrand',
   dangerTonal: 'red',
-  inverse: 'onInverse',
 } satisfies Record<string, ColorName>;
 
 export interface ButtonProps {
@@ -75,7 +74,6 @@ const useVariantStyles = createStyles(({ colors, tints }) => ({
   text: {},
   danger: { backgroundColor: colors.emergency },
   dangerTonal: { backgroundColor: tints.red.fill },
-  inverse: { backgroundColor: colors.inverse },
 }));
 
 const styles = StyleSheet.create({

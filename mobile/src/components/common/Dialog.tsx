@@ -16,7 +16,6 @@ interface DialogProps {
   message?: string;
   icon?: IconName;
   confirmLabel: string;
-  cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
@@ -30,7 +29,6 @@ export function Dialog({
   message,
   icon,
   confirmLabel,
-  cancelLabel,
   onConfirm,
   onCancel,
   isDestructive,
@@ -66,7 +64,7 @@ export function Dialog({
             isLoading={isLoading}
           />
           <Button
-            label={cancelLabel ?? t('actions.cancel')}
+            label={t('actions.cancel')}
             variant="text"
             onPress={onCancel}
             isDisabled={isLoading}

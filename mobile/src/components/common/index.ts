@@ -18,7 +18,6 @@ export { OptionRow } from './OptionRow';
 export { PickerField } from './PickerField';
 export { QueryContent, StaleDataBanner } from './QueryContent';
 export type { QueryState } from './QueryContent';
-export { QuickExitButton } from './QuickExitButton';
 export { Screen } from './Screen';
 export { useListContentStyle } from './ScrollBody';
 export { SearchField } from './SearchField';

@@ -22,7 +22,7 @@ const SECTIONS = [
     id: 'reportsSection',
     items: [
       { routeName: 'MySubmissions', icon: 'text-box-outline' },
-      { routeName: 'Recover', icon: 'key-outline' },
+      { routeName: 'Recover', icon: 'backup-restore' },
     ],
   },
   {
