@@ -18,6 +18,14 @@ impl Default for UploadBudget {
     }
 }
 
+impl UploadBudget {
+    pub fn reserve_bytes(&self, byte_count: usize) -> ApiResult<OwnedSemaphorePermit> {
+        Arc::clone(&self.0)
+            .try_acquire_many_owned(byte_count as u32)
+            .map_err(|_| ApiError::unavailable("the upload memory budget is exhausted"))
+    }
+}
+
 /// Returns its bytes to the budget when dropped.
 #[derive(Default)]
 pub struct FileUpload {
@@ -31,9 +39,7 @@ impl FileUpload {
             let detail = format!("file exceeds {MAX_PHOTO_BYTES} bytes");
             return Err(ApiError::new(ErrorCode::PayloadTooLarge, detail));
         }
-        let new_permits = Arc::clone(&budget.0)
-            .try_acquire_many_owned(chunk.len() as u32)
-            .map_err(|_| ApiError::unavailable("the upload memory budget is exhausted"))?;
+        let new_permits = budget.reserve_bytes(chunk.len())?;
         match &mut self.permits {
             Some(permits) => permits.merge(new_permits),
             None => self.permits = Some(new_permits),

@@ -28,6 +28,9 @@ pub async fn store_upload(state: &AppState, uid: &Uid, upload: FileUpload) -> Ap
         .photo_pipeline
         .process_upload(upload, [MAX_EDGE])
         .await?;
+    // Results would otherwise pile up in memory while the writer is busy.
+    let budget = &state.photo_pipeline.upload_budget;
+    let _permits = budget.reserve_bytes(jpeg.len())?;
     let id = Uuid::new_v4();
     let photo = photo::ActiveModel {
         id: Set(id),

@@ -51,15 +51,16 @@ async fn a_flood_of_the_largest_photos_fits_under_a_memory_cap() {
     let most_pixels = create_worst_case_jpeg();
     let mut most_bytes = create_jpeg(32, 24);
     most_bytes.resize(MAX_PHOTO_BYTES, 0);
+    let upload_photo = async |jpeg: &Vec<u8>| citizen.post_file("/media", "photo.jpg", jpeg).await;
 
-    let photos = [&most_pixels; 3].into_iter().chain([&most_bytes; 40]);
-    let responses =
-        join_all(photos.map(|jpeg| citizen.post_file("/media", "photo.jpg", jpeg))).await;
+    let photos = [&most_pixels; 3].into_iter().chain([&most_bytes; 12]);
+    let within_budget = join_all(photos.map(upload_photo)).await;
+    let over_budget = join_all([&most_bytes; 60].map(upload_photo)).await;
 
-    assert_eq!(count_status(&responses[..3], 201), 3);
+    assert_eq!(count_status(&within_budget, 201), 15);
     assert_eq!(
-        count_status(&responses, 201) + count_status(&responses, 503),
-        responses.len()
+        count_status(&over_budget, 201) + count_status(&over_budget, 503),
+        60
     );
     println!(
         "peak resident memory: {} MiB",

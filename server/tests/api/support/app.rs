@@ -1,7 +1,7 @@
 use std::collections::HashMap;
 
 use axum::Router;
-use qapha_server::{config::Config, http::build_app, services, state::AppState};
+use qapha_server::{config::Config, http::build_app, state::AppState};
 use tempfile::TempDir;
 use tokio::process::Command;
 
@@ -19,17 +19,11 @@ pub struct TestApp {
 #[derive(Default)]
 pub struct TestAppBuilder {
     variables: HashMap<String, String>,
-    has_background_tasks: bool,
 }
 
 impl TestAppBuilder {
     pub fn with_variable(mut self, name: &str, value: &str) -> Self {
         self.variables.insert(name.to_owned(), value.to_owned());
-        self
-    }
-
-    pub fn with_background_tasks(mut self) -> Self {
-        self.has_background_tasks = true;
         self
     }
 
@@ -48,9 +42,6 @@ impl TestAppBuilder {
         variables.extend(self.variables);
         let config = Config::from_variables(|name| variables.get(name).cloned()).unwrap();
         let state = AppState::new(config).await.unwrap();
-        if self.has_background_tasks {
-            services::spawn_background_tasks(&state);
-        }
         TestApp {
             router: build_app(state.clone()),
             state,
