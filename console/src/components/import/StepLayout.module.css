@@ -1,3 +1,8 @@
+/* Keeps a focused field clear of the sticky actions. */
+.step :is(input, select) {
+  scroll-margin-bottom: 6rem;
+}
+
 .start {
   outline: none;
   scroll-margin-top: var(--mantine-spacing-xl);
@@ -5,7 +10,7 @@
 
 .actions {
   position: sticky;
-  bottom: calc(-1 * var(--mantine-spacing-sm));
+  bottom: calc(-1 * var(--mantine-spacing-xl));
   z-index: 2;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
   border: 1px solid var(--qapha-border);

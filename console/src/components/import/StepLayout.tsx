@@ -19,7 +19,7 @@ function focusStep(element: HTMLDivElement | null) {
 
 export function StepLayout({ step, actions, children }: StepLayoutProps) {
   return (
-    <Stack gap="lg">
+    <Stack gap="lg" className={classes.step}>
       <div key={step} ref={focusStep} tabIndex={-1} className={classes.start}>
         <StepIndicator currentStep={step} />
       </div>

@@ -14,6 +14,8 @@ interface NameSelectProps {
 export function NameSelect({ label, names = [], value, onChange }: NameSelectProps) {
   return (
     <Select
+      // Select copies a late value into its input in an effect, which would mix with typed text.
+      key={names.length === 0 ? 'empty' : 'loaded'}
       label={label}
       data={names}
       value={value ?? null}
@@ -23,6 +25,7 @@ export function NameSelect({ label, names = [], value, onChange }: NameSelectPro
       searchable
       allowDeselect={false}
       withScrollArea={false}
+      comboboxProps={{ withinPortal: false }}
       limit={MAX_RENDERED_OPTIONS}
       nothingFoundMessage="Nothing matches"
       flex={1}
