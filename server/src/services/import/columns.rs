@@ -3,7 +3,7 @@
 use super::{
     FileError,
     table::{Row, format_column_letter},
-    wording::{join_examples, quote_text, shorten_text},
+    wording::{format_count, join_examples, quote_text, shorten_text},
 };
 use crate::{
     dto::import::{ColumnAssignment, ColumnRole, ImportIssue},
@@ -139,7 +139,9 @@ impl Columns {
             return Ok(());
         }
         let cause = format!(
-            "The row has {cell_count} cells and the header has {header_count}: a separator is missing, or a value holds one without quotation marks."
+            "The row has {} and the header has {header_count}: a separator is missing, or a \
+             value holds one without quotation marks.",
+            format_count(cell_count, "cell")
         );
         Err(ImportIssue {
             row: row.number,

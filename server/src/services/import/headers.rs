@@ -54,7 +54,8 @@ const STATS_HEADERS: &HeaderTable = &[
     ),
     (
         ColumnRole::Region,
-        "station stationname policestation policestationname precinct policeprecinct \
+        "station stationname policestation policestationname sapsstation \
+        precinct precinctname policeprecinct \
         component compntnm region regionname geography geo area name location",
     ),
     (ColumnRole::Province, PROVINCE_HEADERS),

@@ -14,7 +14,10 @@ use crate::{
     dto::import::{ColumnRole, ImportIssue, ImportIssues, ImportPhase, ImportReport},
     entities::province::Province,
     services::stations::{
-        names::{format_station_name, parse_province, split_province_suffix, to_name_key},
+        names::{
+            collapse_whitespace, format_station_name, parse_province, split_province_suffix,
+            to_name_key,
+        },
         rules::MAX_NAME_LENGTH,
     },
 };
@@ -135,7 +138,8 @@ pub fn read_station_identity(
     row: &Row,
     name_role: ColumnRole,
 ) -> Result<(String, Option<Province>), ImportIssue> {
-    let (name, suffix_province) = split_province_suffix(columns.get_cell(row, name_role));
+    let cell = collapse_whitespace(columns.get_cell(row, name_role));
+    let (name, suffix_province) = split_province_suffix(&cell);
     let name = format_station_name(name);
     if !name.contains(char::is_alphabetic) || to_name_key(&name).is_empty() || name.starts_with('#')
     {

@@ -117,7 +117,8 @@ fn find_readable_sheet(
     match &readable_names[..] {
         [name] => Ok(name.clone()),
         [] => Err(FileError(format!(
-            "No sheet has a readable table ({}). {expected_layout} Name a sheet with --sheet to see what it lacks.",
+            "No sheet has a readable table ({}). {expected_layout} Name a sheet with --sheet to \
+             see what it lacks.",
             join_names(names)
         ))),
         _ => Err(FileError(format!(

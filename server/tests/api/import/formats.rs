@@ -19,6 +19,7 @@ fn list_variants(table: &str) -> Vec<String> {
         table.replace('\n', ",\n"),
         table.replace(',', " , "),
         table.replace(',', "\t"),
+        table.replace("Karee", "Karee (Gauteng)\0"),
         table.to_uppercase(),
         table.to_lowercase(),
         table.replace("1234", "1 234"),

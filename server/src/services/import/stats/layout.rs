@@ -73,7 +73,8 @@ fn check_no_months(columns: &Columns, sample_rows: &[Row]) -> Result<(), FileErr
     .partition(|text| text.parse::<Period>().is_ok());
     match years.first().zip(months.first()) {
         Some((year, month)) => Err(FileError(format!(
-            "The table has months such as {month}, so {year} could be a month too. Write financial years in full, as in 2011/2012."
+            "The table has months such as {month}, so {year} could be a month too. Write \
+             financial years in full, as in 2011/2012."
         ))),
         None => Ok(()),
     }

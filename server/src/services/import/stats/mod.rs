@@ -142,7 +142,9 @@ fn check_mpumalanga_rows(dataset: &Dataset, columns: &Columns) -> Result<(), Fil
         && provinces.next().is_none()
     {
         return Err(FileError(
-            "“Mpumalanga” could be the province or the station in KwaZulu-Natal. Add a Province column, or write “Mpumalanga (KZN)” for the station.".to_owned(),
+            "“Mpumalanga” could be the province or the station in KwaZulu-Natal. Add a Province \
+             column, or write “Mpumalanga (KZN)” for the station."
+                .to_owned(),
         ));
     }
     Ok(())

@@ -32,11 +32,16 @@ pub fn describe_dataset(
     let mut notes = Vec::new();
     if let Some((first_period, last_period)) = periods().min().zip(periods().max()) {
         notes.push(format!(
-            "Layout: {layout_name}. Periods: {first_period} to {last_period}. Categories: {}. Regions: {}, {}, {} national rows.",
+            "Layout: {layout_name}. Periods: {first_period} to {last_period}. Categories: {}. \
+             Regions: {}, {}, {} national rows.",
             dataset.categories.len(),
             format_count(count_regions(RegionLevel::Station), "station"),
             format_count(count_regions(RegionLevel::Province), "province"),
-            if levels.contains(&RegionLevel::National) { "and" } else { "no" },
+            if levels.contains(&RegionLevel::National) {
+                "and"
+            } else {
+                "no"
+            },
         ));
     }
     if missing_cell_count > 0 {

@@ -135,7 +135,8 @@ impl CountReader {
         };
         if self.key_indexes.iter().all(is_header) {
             let message = format!(
-                "Row {} starts a second table with other columns. Save each table on its own sheet.",
+                "Row {} starts a second table with other columns. Save each table on its own \
+                 sheet.",
                 row.number
             );
             return Err(RowError::Fatal(FileError(message)));

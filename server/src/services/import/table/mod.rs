@@ -83,7 +83,8 @@ impl<'a> TableFile<'a> {
         }
         let text = str::from_utf8(bytes).map_err(|error| {
             FileError(format!(
-                "The file is neither .xlsx nor UTF-8 text (see byte {}). Save it as .xlsx or “CSV UTF-8”.",
+                "The file is neither .xlsx nor UTF-8 text (see byte {}). Save it as .xlsx or “CSV \
+                 UTF-8”.",
                 error.valid_up_to() + 1
             ))
         })?;
