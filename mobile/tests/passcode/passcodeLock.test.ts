@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { PasscodeLock } from '@/services/passcode/PasscodeLock';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
@@ -50,6 +52,15 @@ it('doubles the delay with each further wrong attempt', async () => {
   await enterWrongPasscodes(1);
 
   expect(lock.store.getState().blockedUntil).toBe(90_000);
+});
+
+it('stays locked when the app goes to the background during an unlock', async () => {
+  const unlocking = lock.unlockAccess(PASSCODE);
+
+  lock.lockAccess();
+
+  await unlocking;
+  await waitFor(() => expect(lock.store.getState().status).toBe('locked'));
 });
 
 it('keeps the delay across a relaunch', async () => {

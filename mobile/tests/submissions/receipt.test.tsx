@@ -43,6 +43,14 @@ it('sends a tip-off from a fresh offline install once the network returns', asyn
   expect(listServerRecords()).toHaveLength(1);
 });
 
+it('says so when Retry fails too', async () => {
+  await queueTipOffOffline();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/^It still did not go through/)).toBeOnTheScreen();
+});
+
 it('lets a waiting tip-off be edited', async () => {
   const description = 'The corrected description of the incident.';
   await queueTipOffOffline();

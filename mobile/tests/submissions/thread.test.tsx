@@ -138,6 +138,24 @@ describe('the detail', () => {
     expect(screen.getByText(/^Offline · last updated/)).toBeVisible();
   });
 
+  it('fetches the thread again when its cache file is damaged', async () => {
+    app.device.files.set('private.threads', '');
+
+    await relaunchIntoDetail();
+
+    expect(await screen.findByText(DESCRIPTION)).toBeVisible();
+  });
+
+  it('keeps an update and says why when the submission was closed unnoticed', async () => {
+    setStatus(submission, 'Closed');
+    await enterText('Add an update', 'It ends in GP.');
+
+    await pressButton('Send update');
+
+    expect(await screen.findByText('This is closed, so you cannot add updates.')).toBeVisible();
+    expect(screen.getByText('It ends in GP.')).toBeVisible();
+  });
+
   it('shows the PIN only on request', async () => {
     expect(screen.queryByLabelText(/^Private PIN/)).toBeNull();
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as queuedFormModule from '@/hooks/submissions/useQueuedForm';
+import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
-import { JOHANNESBURG, pressButton, SAMPLE_PHOTO } from '../support';
+import { createFakeDevice, JOHANNESBURG, pressButton, renderApp, SAMPLE_PHOTO } from '../support';
 import { listRequests, listServerRecords, server, STATION } from './support/memoryServer';
 import { DESCRIPTION } from './support/queueHarness';
 import {
@@ -214,6 +215,23 @@ describe('the tip-off form', () => {
       expect(await screen.findByText('Nothing on this phone')).toBeVisible();
     });
   });
+});
+
+it('fills in profile details only after "Stay anonymous" is switched off', async () => {
+  const device = createFakeDevice();
+  const profile = { notificationsOn: false, topics: [], displayName: 'Thandi Mokoena' };
+  await new PrivateStorage(device.adapters).writeDocument('profile', {
+    profile,
+    syncStatus: 'synced',
+  });
+  await (await renderApp({ server, device })).navigate('TipOffForm');
+  await pressButton('What police see');
+  expect(screen.queryByText('Thandi Mokoena')).toBeNull();
+  await pressButton('Close');
+
+  await pressButton('Stay anonymous', 'switch');
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Thandi Mokoena');
 });
 
 it('presets the category', async () => {

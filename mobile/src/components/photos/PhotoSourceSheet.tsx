@@ -1,26 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, ListRow, Sheet } from '@/components/common';
+import { Divider, ListRow, Sheet, Spinner } from '@/components/common';
 
 interface PhotoSourceSheetProps {
   isVisible: boolean;
   onClose: () => void;
-  onOpenCamera: () => void;
-  onOpenLibrary: () => void;
+  onOpenLibrary: () => Promise<void>;
 }
 
-export function PhotoSourceSheet({
-  isVisible,
-  onClose,
-  onOpenCamera,
-  onOpenLibrary,
-}: PhotoSourceSheetProps) {
+export function PhotoSourceSheet({ isVisible, onClose, onOpenLibrary }: PhotoSourceSheetProps) {
   const { t } = useTranslation('submissions');
+  const navigation = useNavigation();
+  const [isPicking, setIsPicking] = useState(false);
 
-  function selectSource(openSource: () => void): void {
+  function openCamera(): void {
     onClose();
-    openSource();
+    navigation.navigate('Camera');
+  }
+
+  // The sheet closes afterwards: iOS presents the picker on it, and would dismiss both together.
+  async function openLibrary(): Promise<void> {
+    setIsPicking(true);
+    await onOpenLibrary();
+    setIsPicking(false);
+    onClose();
   }
 
   return (
@@ -30,14 +36,17 @@ export function PhotoSourceSheet({
           icon="camera-outline"
           title={t('photos.camera')}
           subtitle={t('photos.cameraHint')}
-          onPress={() => selectSource(onOpenCamera)}
+          isDisabled={isPicking}
+          onPress={openCamera}
         />
         <Divider />
         <ListRow
           icon="image-multiple-outline"
           title={t('photos.library')}
           subtitle={t('photos.libraryHint')}
-          onPress={() => selectSource(onOpenLibrary)}
+          trailing={isPicking && <Spinner />}
+          isDisabled={isPicking}
+          onPress={openLibrary}
         />
       </View>
     </Sheet>

@@ -14,7 +14,7 @@ interface SentPhotoProps {
 
 export function SentPhoto({ submission, photoId, position, size }: SentPhotoProps) {
   const { apiUrl } = useServices();
-  const credentials = useCredentials(submission.id);
+  const credentials = useCredentials(submission);
   return (
     <PhotoThumbnail
       photo={{ fileName: submission.photoFileNames[photoId] }}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
 import { STATUS_APPEARANCES } from '@/config/submissionChoices';
+import { useManualRetry } from '@/hooks/submissions/useManualRetry';
 import { useSendProgress, useSubmissionSession } from '@/hooks/submissions/useSubmissionSession';
 import { getDeliveryState } from '@/services/submissions/queueItemState';
 import { spacing } from '@/theme';
@@ -29,6 +30,7 @@ export function PendingReceipt({ item, onOpenForm, onOpenList }: PendingReceiptP
   const { queue } = useSubmissionSession();
   const progress = useSendProgress(item.id);
   const deliveryState = getDeliveryState(item, progress);
+  const retryItem = useManualRetry(item.id, deliveryState);
   const isInvalid = item.rejection?.reason === 'invalid';
 
   // A validation error that arrives while the user watches returns the report to its form.
@@ -55,7 +57,7 @@ export function PendingReceipt({ item, onOpenForm, onOpenList }: PendingReceiptP
           {!isInvalid && (
             <Button
               label={getSendLabel()}
-              onPress={() => queue.retryItem(item.id).catch(showSaveError)}
+              onPress={retryItem}
               isLoading={deliveryState === 'sending'}
             />
           )}

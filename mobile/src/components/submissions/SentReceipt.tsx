@@ -23,7 +23,7 @@ export function SentReceipt({ submission, isKept, onOpenList, onClose }: SentRec
   const { id, kind } = submission;
   const { t } = useTranslation(['submissions', 'common']);
   const { repository } = useSubmissionSession();
-  const credentials = useCredentials(id);
+  const credentials = useCredentials(submission);
   useMarkAsSeen(submission, 'hasSeenReceipt', true);
 
   // Switching off erases at once, so that Quick exit or a killed app cannot leave the report

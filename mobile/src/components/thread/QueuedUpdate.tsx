@@ -6,12 +6,12 @@ import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { DiscardItemButton } from '@/components/submissions/DiscardItemButton';
 import { SendWithoutPhotosButton } from '@/components/submissions/SendWithoutPhotosButton';
 import { STATUS_APPEARANCES } from '@/config/submissionChoices';
-import { useSendProgress, useSubmissionSession } from '@/hooks/submissions/useSubmissionSession';
+import { useManualRetry } from '@/hooks/submissions/useManualRetry';
+import { useSendProgress } from '@/hooks/submissions/useSubmissionSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getDeliveryState } from '@/services/submissions/queueItemState';
 import { spacing } from '@/theme';
 import type { QueueItem } from '@/types/submissions';
-import { showSaveError } from '@/utils/saveError';
 
 import { MESSAGE_PHOTO_SIZE, ThreadMessage } from './ThreadMessage';
 
@@ -24,9 +24,9 @@ interface QueuedUpdateProps {
 
 export function QueuedUpdate({ item, body, canRetry }: QueuedUpdateProps) {
   const { t } = useTranslation(['submissions', 'common']);
-  const { queue } = useSubmissionSession();
   const progress = useSendProgress(item.id);
   const deliveryState = getDeliveryState(item, progress);
+  const retryItem = useManualRetry(item.id, deliveryState);
   const statusText = t(`statuses.${deliveryState}`);
   const uploadText =
     progress?.upload &&
@@ -50,7 +50,7 @@ export function QueuedUpdate({ item, body, canRetry }: QueuedUpdateProps) {
               <Button
                 label={t('common:actions.retry')}
                 variant="tonal"
-                onPress={() => queue.retryItem(item.id).catch(showSaveError)}
+                onPress={retryItem}
                 isCompact
               />
               <SendWithoutPhotosButton item={item} />

@@ -17,7 +17,7 @@ interface SubmissionMenuProps {
 export function SubmissionMenu({ submission }: SubmissionMenuProps) {
   const { t } = useTranslation('submissions');
   const { repository } = useSubmissionSession();
-  const credentials = useCredentials(submission.id);
+  const credentials = useCredentials(submission);
   const [overlay, setOverlay] = useState<'menu' | 'credentials' | 'removal'>();
   const closeOverlay = () => setOverlay(undefined);
   const showCredentials = () => setOverlay('credentials');

@@ -1,5 +1,5 @@
 import type { Submission } from '@qapha/api-types';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -35,6 +35,12 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
   );
   const messageCount = messages.length + queuedItems.length;
   useMarkAsSeen(submission, 'seenReplyCount', submission.replyCount);
+
+  // An update is rejected when the submission was closed or recovered elsewhere; this shows which.
+  const hasRejectedUpdate = queuedItems.some(({ status }) => status === 'rejected');
+  useEffect(() => {
+    if (hasRejectedUpdate) void onRefresh();
+  }, [hasRejectedUpdate, onRefresh]);
 
   // The list follows its end from an unread or new message until the user scrolls.
   const listRef = useRef<FlatList>(null);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/common';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -9,7 +10,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { MAX_UPDATE_LENGTH, MAX_UPDATE_PHOTO_COUNT } from '@/config/submissionLimits';
 import { usePhotosField } from '@/hooks/submissions/usePhotosField';
 import type { RunPicker } from '@/hooks/submissions/useQueuedForm';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, typography } from '@/theme';
 
 const COUNTER_THRESHOLD = 0.8 * MAX_UPDATE_LENGTH;
 
@@ -22,6 +23,10 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
   const { t } = useTranslation('submissions');
   const photosField = usePhotosField(MAX_UPDATE_PHOTO_COUNT, runPicker);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // The field is one line high until it has text, even where the placeholder would wrap.
+  const isEmpty = useWatch({ name: 'body', compute: (body: string) => body === '' });
+  const { fontScale } = useWindowDimensions();
+  const singleLineHeight = sizes.touchTarget + typography.body.lineHeight * (fontScale - 1);
 
   return (
     <>
@@ -31,7 +36,6 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
           icon="camera-outline"
           label={t('photos.add')}
           variant="neutral"
-          isLoading={photosField.isPicking}
           isDisabled={photosField.isFull}
           onPress={() => {
             Keyboard.dismiss();
@@ -48,7 +52,7 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
             characterLimit={MAX_UPDATE_LENGTH}
             counterThreshold={COUNTER_THRESHOLD}
             multiline
-            style={styles.input}
+            style={[styles.input, isEmpty && { maxHeight: singleLineHeight }]}
           />
         </View>
         <IconButton
@@ -61,7 +65,6 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
       <PhotoSourceSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onOpenCamera={photosField.openCamera}
         onOpenLibrary={photosField.openLibrary}
       />
     </>

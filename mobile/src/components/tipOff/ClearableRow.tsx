@@ -1,6 +1,8 @@
+import { type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, IconButton, ListRow } from '@/components/common';
+import { ScrollIntoViewContext } from '@/components/common/ScrollBody';
 import { spacing } from '@/theme';
 import type { IconName } from '@/types/icons';
 
@@ -13,6 +15,8 @@ interface ClearableRowProps {
   clearLabel: string;
   onPress: () => void;
   onClear: () => void;
+  /** `focus` scrolls the row into view. */
+  ref?: Ref<{ focus(): void }>;
 }
 
 /** An optional value that is chosen in a picker. */
@@ -25,9 +29,14 @@ export function ClearableRow({
   clearLabel,
   onPress,
   onClear,
+  ref,
 }: ClearableRowProps) {
+  const rowRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollIntoView?.(rowRef) }));
+
   return (
-    <View style={Boolean(error) && styles.invalid}>
+    <View ref={rowRef} collapsable={false} style={Boolean(error) && styles.invalid}>
       <Field label={title} isLabelHidden error={error}>
         <View style={styles.row}>
           <View style={styles.content}>

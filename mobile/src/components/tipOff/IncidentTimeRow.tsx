@@ -15,7 +15,7 @@ export function IncidentTimeRow() {
   const { formatDateTime } = useFormatters();
   const { DatePicker } = useAdapters();
   const { setValue } = useFormContext();
-  const { value, error } = useFormField<string | null>({ name: 'incidentAt' });
+  const { value, registerControl, error } = useFormField<string | null>({ name: 'incidentAt' });
   const [pickerOpenedAt, setPickerOpenedAt] = useState<Date>();
 
   // Validated at once, because Android's time dialog has no maximum.
@@ -27,6 +27,7 @@ export function IncidentTimeRow() {
   return (
     <>
       <ClearableRow
+        ref={registerControl}
         icon="clock-outline"
         title={t('when.title')}
         placeholder={t('when.placeholder')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ListRow, Spinner } from '@/components/common';
+import { ListRow } from '@/components/common';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { MAX_TIP_OFF_PHOTO_COUNT } from '@/config/submissionLimits';
@@ -18,7 +18,6 @@ export function PhotosRow({ runPicker }: PhotosRowProps) {
   const field = usePhotosField(MAX_TIP_OFF_PHOTO_COUNT, runPicker);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const photoCount = field.photos.length;
-  const canAddPhoto = !field.isFull && !field.isPicking;
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -35,15 +34,13 @@ export function PhotosRow({ runPicker }: PhotosRowProps) {
           photoCount,
           maxCount: MAX_TIP_OFF_PHOTO_COUNT,
         })}
-        trailing={field.isPicking && <Spinner />}
-        trailingIcon={canAddPhoto ? 'plus' : undefined}
-        onPress={canAddPhoto ? openSheet : undefined}
+        trailingIcon={field.isFull ? undefined : 'plus'}
+        onPress={field.isFull ? undefined : openSheet}
       />
       <PhotoStrip photos={field.photos} onRemove={field.removePhoto} />
       <PhotoSourceSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onOpenCamera={field.openCamera}
         onOpenLibrary={field.openLibrary}
       />
     </>

@@ -1,17 +1,20 @@
 import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/hooks/useServices';
-import type { Credentials } from '@/types/submissions';
+import type { Credentials, LocalSubmission } from '@/types/submissions';
 
 import { useSubmissionSession } from './useSubmissionSession';
 
-/** Reads once, so the value outlives the submission's removal until the caller unmounts. */
-export function useCredentials(submissionId: string): Credentials | undefined {
+/**
+ * The value outlives the submission's removal until the caller unmounts. It is read again when
+ * `isDetached` changes, because a recovery replaces the token.
+ */
+export function useCredentials({ id, isDetached }: LocalSubmission): Credentials | undefined {
   const { repository } = useSubmissionSession();
   const { crashReporter } = useAdapters();
   const [credentials, setCredentials] = useState<Credentials>();
   useEffect(() => {
-    repository.readCredentials(submissionId).then(setCredentials, crashReporter.reportError);
-  }, [repository, submissionId, crashReporter]);
+    repository.readCredentials(id).then(setCredentials, crashReporter.reportError);
+  }, [repository, id, isDetached, crashReporter]);
   return credentials;
 }

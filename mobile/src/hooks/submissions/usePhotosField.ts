@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,12 +13,10 @@ import { useScreenResult } from './useScreenResult';
 /** The `photos` field of the enclosing form. */
 export function usePhotosField(maxCount: number, runPicker: RunPicker) {
   const { t } = useTranslation('submissions');
-  const navigation = useNavigation();
   const { photoPicker, encryption } = useAdapters();
   // Writes go through the form, because the passcode lock can unmount the caller during a pick.
   const { control, getValues, setValue } = useFormContext<{ photos: PhotoAttachment[] }>();
   const photos = useWatch({ control, name: 'photos' });
-  const [isPicking, setIsPicking] = useState(false);
 
   function addPhotos(dataUris: PhotoDataUri[]): void {
     const allPhotos = [...getValues('photos'), ...createAttachments(encryption, dataUris)];
@@ -35,24 +31,14 @@ export function usePhotosField(maxCount: number, runPicker: RunPicker) {
   }
 
   async function openLibrary(): Promise<void> {
-    setIsPicking(true);
     try {
       addPhotos(await runPicker(() => photoPicker.pickPhotos(maxCount - photos.length)));
     } catch {
       showToast({ type: 'error', message: t('photos.pickFailed') });
     }
-    setIsPicking(false);
   }
 
   useScreenResult('capturedPhoto', (dataUri) => addPhotos([dataUri]));
 
-  const openCamera = () => navigation.navigate('Camera');
-  return {
-    photos,
-    isPicking,
-    isFull: photos.length >= maxCount,
-    openCamera,
-    openLibrary,
-    removePhoto,
-  };
+  return { photos, isFull: photos.length >= maxCount, openLibrary, removePhoto };
 }

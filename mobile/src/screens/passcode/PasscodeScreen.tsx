@@ -7,7 +7,6 @@ import { PasscodePad } from '@/components/passcode/PasscodePad';
 import { usePasscodeStatus, useSubmissionSession } from '@/hooks/submissions/useSubmissionSession';
 import { PASSCODE_LENGTH } from '@/services/passcode/PasscodeLock';
 import { showSaveError } from '@/utils/saveError';
-import { showToast } from '@/utils/toast';
 
 export function PasscodeScreen() {
   const { t } = useTranslation('passcode');
@@ -27,12 +26,6 @@ function PasscodeSettings() {
   async function savePasscode(passcode: string): Promise<void> {
     await passcodeLock.setPasscode(passcode);
     setIsChoosing(false);
-    showToast({ type: 'success', message: t('saved') });
-  }
-
-  async function removePasscode(): Promise<void> {
-    await passcodeLock.removePasscode();
-    showToast({ type: 'info', message: t('removed') });
   }
 
   if (isChoosing) {
@@ -54,7 +47,7 @@ function PasscodeSettings() {
         <Button
           label={t('remove')}
           variant="text"
-          onPress={() => removePasscode().catch(showSaveError)}
+          onPress={() => passcodeLock.removePasscode().catch(showSaveError)}
           isCompact
         />
       )}

@@ -1,7 +1,7 @@
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListGroup, SectionLabel } from '@/components/common';
+import { Banner, Field, ListGroup, SectionLabel } from '@/components/common';
 import { DescriptionField } from '@/components/forms/DescriptionField';
 import { FormNotices } from '@/components/forms/FormNotices';
 import { FormSelect } from '@/components/forms/FormSelect';
@@ -79,8 +79,17 @@ export function TipOffFormScreen({ navigation, route }: ScreenProps<'TipOffForm'
 }
 
 function LinkedPersonField() {
-  const { value, setValue } = useFormField<string | null>({ name: 'personOfInterestId' });
-  return value ? <LinkedPersonCard personId={value} onRemove={() => setValue(null)} /> : null;
+  const { t } = useTranslation(['tipOff', 'people']);
+  const { value, setValue, error } = useFormField<string | null>({
+    name: 'personOfInterestId',
+    invalidMessage: t('personUnknown'),
+  });
+  if (!value) return null;
+  return (
+    <Field label={t('people:linked.label')} isLabelHidden error={error}>
+      <LinkedPersonCard personId={value} onRemove={() => setValue(null)} />
+    </Field>
+  );
 }
 
 interface SendButtonProps {

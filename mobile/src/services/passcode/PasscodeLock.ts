@@ -40,7 +40,12 @@ export class PasscodeLock {
   }
 
   lockAccess(): void {
-    if (this.document) this.store.setState({ status: 'locked' });
+    const setLocked = async () => {
+      if (this.document) this.store.setState({ status: 'locked' });
+    };
+    void setLocked();
+    // Repeated after any write in flight, which would otherwise unlock the app in the background.
+    void this.mutex.runExclusive(setLocked);
   }
 
   /** Resolves to whether `passcode` was accepted. */
@@ -59,9 +64,11 @@ export class PasscodeLock {
     });
   }
 
-  async setPasscode(passcode: string): Promise<void> {
-    await this.saveDocument({ passcode, failureCount: 0 });
-    this.store.setState({ status: 'unlocked' });
+  setPasscode(passcode: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.saveDocument({ passcode, failureCount: 0 });
+      this.store.setState({ status: 'unlocked' });
+    });
   }
 
   async removePasscode(): Promise<void> {

@@ -31,7 +31,10 @@ export class SubmissionRepository {
   loadData(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const document = await this.storage.readDocument<SubmissionData>(DOCUMENT_NAME);
-      const threads = await this.storage.readFile<SubmissionData['threads']>(THREADS_FILE_NAME);
+      // Threads are copies of server records, so a damaged file must not block the PINs and queue.
+      const threads = await this.storage
+        .readFile<SubmissionData['threads']>(THREADS_FILE_NAME)
+        .catch(() => undefined);
       const data = { ...EMPTY_SUBMISSION_DATA, ...document };
       // A crash between the two writes of a commit can leave a thread without its submission.
       const threadEntries = Object.entries(threads ?? {}).filter(([threadId]) =>
@@ -78,10 +81,7 @@ export class SubmissionRepository {
         await this.storage.writeFile(THREADS_FILE_NAME, threads);
       await this.storage.writeDocument(DOCUMENT_NAME, document);
       this.store.setState(data, true);
-
-      // The change is committed, so a caller must not retry it. The next commit or launch repeats
-      // a failed clean-up.
-      await this.removeUnreferenced().catch(() => undefined);
+      await this.removeUnreferenced();
       return data;
     });
   }
@@ -97,10 +97,11 @@ export class SubmissionRepository {
     }
   }
 
+  /** Never rejects, since the change is already committed. The next commit or launch repeats it. */
   private removeUnreferenced(): Promise<void> {
     const data = this.getData();
     const referencedNames = new Set(listReferencedNames(data));
     if (Object.keys(data.threads).length > 0) referencedNames.add(THREADS_FILE_NAME);
-    return this.storage.removeUnreferenced(referencedNames);
+    return this.storage.removeUnreferenced(referencedNames).catch(() => undefined);
   }
 }

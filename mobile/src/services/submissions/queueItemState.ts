@@ -7,8 +7,7 @@ export function isSendable(item: QueueItem): boolean {
 export function getDeliveryState(item: QueueItem, progress?: SendProgress): DeliveryState {
   if (!isSendable(item)) return 'notSent';
   // Automatic retries stay `waiting`, so that the screen and its Retry button do not alternate.
-  const isFirstAttempt = progress?.isSending && progress.failureCount === 0;
-  return isFirstAttempt ? 'sending' : 'waiting';
+  return progress?.failureCount ? 'waiting' : 'sending';
 }
 
 /** Lists the photos that the user can leave out to get `item` sent. */
