@@ -63,6 +63,7 @@ test('my submissions, recovery and the thread', async ({ phone, app, backend, ca
   await changeRecord(staff, tipOff, 'status', { status: 'Closed', closeReason: 'actioned' });
   await app.context().setOffline(false);
   await expect(phone.getText('submissions:detail.closed')).toBeVisible();
+  await expect(phone.getText('submissions:statuses.notSent')).toBeVisible();
   await capture('thread-closed');
 
   const otherPhone = await signInCitizen(backend.url);

@@ -4,7 +4,8 @@ import * as queuedFormModule from '@/hooks/submissions/useQueuedForm';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
 import { createFakeDevice, JOHANNESBURG, pressButton, renderApp, SAMPLE_PHOTO } from '../support';
-import { listRequests, listServerRecords, server, STATION } from './support/memoryServer';
+import { createPerson } from '../support/publicRecords';
+import { listRequests, listServerRecords, server } from './support/memoryServer';
 import { DESCRIPTION } from './support/queueHarness';
 import {
   addLibraryPhoto,
@@ -196,6 +197,20 @@ describe('the tip-off form', () => {
       expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeVisible();
     });
 
+    it('survives a crash of the screen', async () => {
+      app.device.adapters.DatePicker = () => {
+        throw new Error('Render failure');
+      };
+      jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+      await pressButton(/^When/);
+      await waitUntilStored(app.device, DESCRIPTION);
+
+      await pressButton('Back to Home');
+      await pressButton(/^Send a tip-off/);
+
+      expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue(DESCRIPTION);
+    });
+
     it('is gone once the tip-off is sent', async () => {
       await submitTipOff();
 
@@ -243,21 +258,7 @@ it('presets the category', async () => {
 });
 
 it('shows and links a person of interest', async () => {
-  const person = {
-    id: crypto.randomUUID(),
-    kind: 'missing',
-    name: 'Sample Person',
-    ageOrDescription: '16',
-    photoUrl: '/images/1',
-    thumbnailUrl: '/images/1/thumbnail',
-    dateReported: '2026-01-05',
-    stationId: STATION.id,
-    stationName: STATION.name,
-    stationPhones: [],
-    caseNumber: 'CAS 1/01/2026',
-    province: 'GP',
-    active: true,
-  };
+  const person = createPerson({ name: 'Sample Person' });
   server.state.people = [person];
   await openScreen('TipOffForm', { personId: person.id });
   expect(await screen.findByText('Sample Person')).toBeVisible();

@@ -46,7 +46,7 @@ export function PhotoSourceSheet({ isVisible, onClose, onOpenLibrary }: PhotoSou
           subtitle={t('photos.libraryHint')}
           trailing={isPicking && <Spinner />}
           isDisabled={isPicking}
-          onPress={openLibrary}
+          onPress={() => void openLibrary()}
         />
       </View>
     </Sheet>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, Card, ListGroup, SwitchRow } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
@@ -12,6 +13,8 @@ import { showSaveError } from '@/utils/saveError';
 import { CredentialsPanel } from './CredentialsPanel';
 import { OutcomeHeader } from './OutcomeHeader';
 
+const MIN_WIDTH_FOR_ROW_ICON = 360;
+
 interface SentReceiptProps {
   submission: LocalSubmission;
   isKept: boolean;
@@ -23,6 +26,7 @@ export function SentReceipt({ submission, isKept, onOpenList, onClose }: SentRec
   const { id, kind } = submission;
   const { t } = useTranslation(['submissions', 'common']);
   const { repository } = useSubmissionSession();
+  const { width } = useWindowDimensions();
   const credentials = useCredentials(submission);
   useMarkAsSeen(submission, 'hasSeenReceipt', true);
 
@@ -63,7 +67,7 @@ export function SentReceipt({ submission, isKept, onOpenList, onClose }: SentRec
       </Card>
       <ListGroup>
         <SwitchRow
-          icon="cellphone-lock"
+          icon={width >= MIN_WIDTH_FOR_ROW_ICON ? 'cellphone-lock' : undefined}
           tint="grey"
           title={t('receipt.keep')}
           subtitle={t(isKept ? 'receipt.keepHint' : 'receipt.removedHint')}
