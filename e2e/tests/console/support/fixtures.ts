@@ -1,6 +1,15 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test as base } from '../../../support/fixtures';
 
 export { expect };
+
+export async function listPolicyViolations(page: Page): Promise<string[]> {
+  const messages = await page.consoleMessages({ filter: 'all' });
+  return messages
+    .map((message) => message.text())
+    .filter((text) => text.includes('Content Security Policy'));
+}
 
 /** Fails any test whose pages violate the content security policy or throw an uncaught error. */
 export const test = base.extend<{ browserErrorCheck: void }>({
@@ -8,10 +17,7 @@ export const test = base.extend<{ browserErrorCheck: void }>({
     async ({ contexts }, provide) => {
       await provide();
       for (const page of contexts.flatMap((context) => context.pages())) {
-        const messages = (await page.consoleMessages({ filter: 'all' })).map((message) =>
-          message.text(),
-        );
-        expect(messages.filter((text) => text.includes('Content Security Policy'))).toEqual([]);
+        expect(await listPolicyViolations(page)).toEqual([]);
         expect(await page.pageErrors({ filter: 'all' })).toEqual([]);
       }
     },
