@@ -12,7 +12,7 @@ const STATION_COUNT = 1150;
 /** A row that compresses about as well as one of the national directory. */
 function formatStationRow(index) {
   const hash = createHash('sha256').update(String(index)).digest();
-  const name = hash.toString('hex', 0, 6);
+  const name = `Station ${hash.toString('hex', 0, 6)}`;
   const address = `${hash[6]} ${hash.toString('hex', 7, 13)} Street ${name}`;
   const position = [-26 - hash.readUInt16BE(14) / 1e5, 28 + hash.readUInt16BE(16) / 1e5];
   const phones = [18, 22].map((offset) => `011${2_000_000 + (hash.readUInt32BE(offset) % 7e6)}`);

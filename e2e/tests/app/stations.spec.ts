@@ -55,11 +55,14 @@ test('dragging the handle expands the sheet', async ({ app }) => {
   await grantLocation(app);
   await openFinder(app);
   const handle = app.getByRole('button', { name: 'Nearest to you' });
+  const { y } = await handle.boundingBox();
+  const session = await app.context().newCDPSession(app);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await handle.hover();
-  await app.mouse.down();
-  await app.mouse.move(195, 150, { steps: 10 });
-  await app.mouse.up();
+  await sendTouch('touchStart', [{ x: 195, y: y + 20 }]);
+  for (const offset of [0, 20, 100, 250]) await sendTouch('touchMove', [{ x: 195, y: y - offset }]);
+  await sendTouch('touchEnd', []);
 
   await expect(handle).toHaveAttribute('aria-expanded', 'true');
 });

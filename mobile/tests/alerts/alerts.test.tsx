@@ -2,6 +2,7 @@ import { startMemoryServer } from '@qapha/dev/memory-server';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice, pressButton, renderApp, setAppState, setOnline } from '../support';
+import { advanceClock } from '../support/clock';
 import { readPersistedCache, waitUntilPersisted } from '../support/publicCache';
 import { createAlert } from '../support/publicRecords';
 
@@ -64,10 +65,9 @@ test('an alert that expires offline leaves the screen and the cache', async () =
   await setOnline(false);
 
   await setAppState('background');
-  const getRealTime = Date.now;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 2 * HOUR_MS);
+  advanceClock(2 * HOUR_MS);
   await setAppState('active');
-  await waitUntilPersisted(app).finally(() => clock.mockRestore());
+  await waitUntilPersisted(app);
 
   expect(screen.queryByText('Road closed')).toBeNull();
   expect(await readPersistedCache(app)).not.toContain('Road closed');

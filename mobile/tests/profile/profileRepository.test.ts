@@ -6,6 +6,7 @@ import { ProfileRepository } from '@/services/profile/ProfileRepository';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
 import { createFakeDevice, setOnline } from '../support';
+import { advanceClock } from '../support/clock';
 
 let server;
 let device;
@@ -64,6 +65,21 @@ test('a change that cannot be stored is neither shown nor sent', async () => {
   expect(repository.store.getState().profile.province).toBeUndefined();
   expect(getServerProfiles()).toEqual([]);
 });
+
+test.each([
+  [6, []],
+  [8, ['push-token']],
+])(
+  'after %d days, a server that lost the push token holds %j',
+  async (dayCount, expectedTokens) => {
+    await saveProfile({ notificationsOn: true, pushToken: 'push-token', pushPlatform: 'ios' });
+    server.state.profilesByToken.clear();
+    advanceClock(dayCount * 86_400_000);
+    await launchRepository();
+    await repository.syncWithServer();
+    expect(getServerProfiles().map(({ pushToken }) => pushToken)).toEqual(expectedTokens);
+  },
+);
 
 describe('erasure', () => {
   test('offline, it finishes after a relaunch with the old token, which is then dropped', async () => {

@@ -17,7 +17,7 @@ afterEach(() => server.stop());
 
 test('hands the channel’s address to the system', async () => {
   await (await renderApp({ server })).navigate('Social');
-  await pressButton('Facebook, example.org/police', 'link');
+  await pressButton(/^Facebook, example.org/, 'link');
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.org/police/');
 });
 

@@ -12,6 +12,7 @@ import {
   setAppState,
   setOnline,
 } from '../support';
+import { advanceClock } from '../support/clock';
 import { readPersistedCache, waitUntilPersisted } from '../support/publicCache';
 import { createStation } from '../support/publicRecords';
 
@@ -199,14 +200,11 @@ describe('without a connection', () => {
     const firstLaunch = await renderApp({ server, device });
     await waitUntilPersisted(firstLaunch);
     await setOnline(false);
-    const getRealTime = Date.now;
-    const clock = jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => getRealTime() + 365 * 86_400_000);
+    advanceClock(365 * 86_400_000);
 
     const app = await firstLaunch.relaunch();
     await app.navigate('StationFinder');
-    await waitForRows(NAMES_BY_DISTANCE).finally(() => clock.mockRestore());
+    await waitForRows(NAMES_BY_DISTANCE);
     expect(screen.getByText(/Offline · last updated \d+ \w{3}/)).toBeOnTheScreen();
   });
 

@@ -52,10 +52,12 @@ test('offers only the levels that have data', async () => {
 });
 
 test('finds a station by search', async () => {
-  await openStatistics(
+  const app = await openStatistics(
     createStationSeries('Athlone', [1, 2]),
     createStationSeries('Nyanga', [200, 150]),
   );
+  await screen.findByText('+100.0%');
+  await waitUntilPersisted(app);
   await pressButton('Station, Athlone');
   fireEvent.changeText(screen.getByLabelText('Search'), 'nyan');
   expect(screen.queryByRole('radio', { name: 'Athlone' })).toBeNull();

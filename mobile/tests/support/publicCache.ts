@@ -7,7 +7,9 @@ export async function readPersistedQueries(app) {
 }
 
 export async function readPersistedCache(app) {
-  return JSON.stringify(await readPersistedQueries(app));
+  const queries = await readPersistedQueries(app);
+  // `dehydratedAt` is the time of the last write, whatever caused it.
+  return JSON.stringify(queries.map((query) => ({ ...query, dehydratedAt: undefined })));
 }
 
 /** Waits until no request is in flight and every persisted query is stored as it is in memory. */

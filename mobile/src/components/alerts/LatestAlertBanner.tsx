@@ -7,7 +7,8 @@ import { useAlertSummary } from '@/hooks/alerts/useAlertSummary';
 
 /** Renders nothing until there is an active alert, so Home never waits for the network. */
 export function LatestAlertBanner() {
-  const latestAlert = useAlerts('alert').data?.[0];
+  // The public sync and notifications keep the list current, so the banner adds no requests.
+  const latestAlert = useAlerts('alert', { staleTime: Infinity }).data?.[0];
   return latestAlert ? <AlertBanner alert={latestAlert} /> : null;
 }
 

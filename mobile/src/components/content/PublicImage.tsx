@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import type { ImageContentFit } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -12,18 +13,17 @@ import type { IconName } from '@/types/icons';
 interface PublicImageProps {
   /** Relative to the API. */
   path: string;
-  /** Shown while `path` loads, instead of it when offline, and blurred behind it. */
+  /** Shown while `path` loads, and instead of it when offline. */
   thumbnailPath?: string;
   /** Omit for a decorative image. */
   label?: string;
   fallbackIcon?: IconName;
+  /** With `contain`, the frame takes the image's aspect ratio once it is known. */
   contentFit?: ImageContentFit;
   /** Set it only in unfiltered lists: the disk cache must not reveal what was opened or sought. */
   isPersisted?: boolean;
   style: StyleProp<ViewStyle>;
 }
-
-const BACKDROP_BLUR_RADIUS = 24;
 
 export function PublicImage({
   path,
@@ -37,33 +37,31 @@ export function PublicImage({
   const { http } = useServices();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const [aspectRatio, setAspectRatio] = useState<number>();
   // Offline, the disk cache can be read without adding to it.
   const cachePolicy = isPersisted || !isOnline ? 'memory-disk' : 'memory';
-
-  function renderLayer(url: string, layerFit: ImageContentFit, blurRadius?: number) {
-    return (
-      <Image
-        source={{ uri: http.getUri({ url }) }}
-        accessibilityLabel=""
-        cachePolicy={cachePolicy}
-        contentFit={layerFit}
-        blurRadius={blurRadius}
-        style={StyleSheet.absoluteFill}
-      />
-    );
-  }
 
   return (
     <View
       accessible={Boolean(label)}
       role={label ? 'img' : undefined}
       aria-label={label}
-      style={[styles.frame, style]}
+      style={[styles.frame, style, aspectRatio !== undefined && { aspectRatio }]}
     >
       <Icon name={fallbackIcon} size={32} color="textSecondary" />
-      {thumbnailPath && renderLayer(thumbnailPath, 'cover', BACKDROP_BLUR_RADIUS)}
-      {thumbnailPath && renderLayer(thumbnailPath, contentFit)}
-      {renderLayer(path, contentFit)}
+      {[thumbnailPath, path].filter(Boolean).map((url) => (
+        <Image
+          key={url}
+          source={{ uri: http.getUri({ url }) }}
+          accessibilityLabel=""
+          cachePolicy={cachePolicy}
+          contentFit={contentFit}
+          onLoad={({ source }) => {
+            if (contentFit === 'contain') setAspectRatio(source.width / source.height);
+          }}
+          style={StyleSheet.absoluteFill}
+        />
+      ))}
     </View>
   );
 }

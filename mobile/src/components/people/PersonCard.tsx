@@ -16,7 +16,7 @@ interface PersonCardProps {
   onPress: () => void;
 }
 
-export const PERSON_PHOTO_WIDTH = 96;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function PersonCard({ person, isPhotoPersisted, onPress }: PersonCardProps) {
   const { t } = useTranslation('people');
@@ -24,7 +24,7 @@ export function PersonCard({ person, isPhotoPersisted, onPress }: PersonCardProp
   const isCompactLayout = useIsCompactLayout();
   const name = person.name ?? t('unidentified');
   const reportDate = t('reported', { date: formatShortDate(person.dateReported) });
-  const caseSummary = `${person.stationName} · ${person.caseNumber}`;
+  const caseSummary = `${person.stationName} · ${person.caseNumber.replaceAll(' ', NO_BREAK_SPACE)}`;
 
   return (
     <Card
@@ -57,6 +57,6 @@ export function PersonCard({ person, isPhotoPersisted, onPress }: PersonCardProp
 const styles = StyleSheet.create({
   card: { gap: spacing.md + 2, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  photo: { width: PERSON_PHOTO_WIDTH, height: 116, borderRadius: spacing.lg },
+  photo: { width: '30%', aspectRatio: 4 / 5, borderRadius: spacing.lg },
   text: { flexShrink: 1, gap: spacing.xs },
 });

@@ -16,7 +16,7 @@ interface PersonSummaryProps {
 }
 
 /** Leaves the name in view above the actions on a small phone. */
-const PHOTO_HEIGHT_RATIO = 0.42;
+const PHOTO_HEIGHT_RATIO = 0.52;
 
 export function PersonSummary({ person }: PersonSummaryProps) {
   const { t } = useTranslation(['people', 'common']);
@@ -70,6 +70,6 @@ export function PersonSummary({ person }: PersonSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: radius.sheet },
+  photo: { maxWidth: '100%', aspectRatio: 4 / 5, alignSelf: 'center', borderRadius: radius.sheet },
   heading: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -55,8 +55,12 @@ export function FinderSheet({
     .onEnd(({ velocityY }) => {
       const projectedHeight = height.get() - velocityY * FLING_PROJECTION_SECONDS;
       const shouldExpand = projectedHeight > (collapsedHeight + expandedHeight) / 2;
-      height.set(withTiming(shouldExpand ? expandedHeight : collapsedHeight));
-      scheduleOnRN(onExpandedChange, shouldExpand);
+      const restingHeight = shouldExpand ? expandedHeight : collapsedHeight;
+      height.set(
+        withTiming(restingHeight, {}, (isFinished) => {
+          if (isFinished) scheduleOnRN(onExpandedChange, shouldExpand);
+        }),
+      );
     });
 
   return (

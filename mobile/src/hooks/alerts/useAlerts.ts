@@ -7,11 +7,15 @@ import { useServices } from '@/hooks/useServices';
 import { createAlertQuery, createAlertsQuery, isAlertExpired } from '@/services/api/alerts';
 
 /** The unexpired entries of `module`, newest first. */
-export function useAlerts(module: AlertModule) {
+export function useAlerts(module: AlertModule, { staleTime = 0 } = {}) {
   const { http } = useServices();
   const currentTime = useCurrentTime();
   // Only the public sync fetches GBV pages, so that their timestamp reveals no visit to Support.
-  const query = useInfiniteQuery({ ...createAlertsQuery(http, module), enabled: module !== 'gbv' });
+  const query = useInfiniteQuery({
+    ...createAlertsQuery(http, module),
+    staleTime,
+    enabled: module !== 'gbv',
+  });
   return { ...query, data: query.data?.filter((alert) => !isAlertExpired(alert, currentTime)) };
 }
 

@@ -14,7 +14,7 @@ import {
 } from '@/components/common';
 import { DebouncedSearchField } from '@/components/content/DebouncedSearchField';
 import { PagedList } from '@/components/content/PagedList';
-import { PERSON_PHOTO_WIDTH, PersonCard } from '@/components/people/PersonCard';
+import { PersonCard } from '@/components/people/PersonCard';
 import { usePeople } from '@/hooks/people/usePeople';
 import { useProvinceOptions } from '@/hooks/useProvinceOptions';
 import type { ScreenProps } from '@/navigation/types';
@@ -80,7 +80,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
             onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
           />
         )}
-        skeleton={<SkeletonList rowCount={3} imageSize={PERSON_PHOTO_WIDTH} />}
+        skeleton={<SkeletonList rowCount={3} imageSize={96} />}
         emptyState={emptyState}
         footer={kind === 'missing' ? <Banner message={t('noWaitingPeriod')} /> : undefined}
       />

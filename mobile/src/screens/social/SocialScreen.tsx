@@ -33,6 +33,11 @@ function getPlatformIcon(platform: string): IconName {
   return PLATFORM_ICONS.find(([pattern]) => pattern.test(platform))?.[1] ?? 'web';
 }
 
+/** Omits the scheme, and lets the line wrap after a slash with a zero-width space. */
+function formatChannelUrl(url: string): string {
+  return url.replace(/^https:\/\/(www\.)?|\/$/g, '').replaceAll('/', '/\u200b');
+}
+
 export function SocialScreen({ navigation }: ScreenProps<'Social'>) {
   const { t } = useTranslation(['social', 'common']);
   const { http } = useServices();
@@ -59,7 +64,7 @@ export function SocialScreen({ navigation }: ScreenProps<'Social'>) {
                     role="link"
                     icon={getPlatformIcon(platform)}
                     title={platform}
-                    subtitle={handleUrl.replace(/^https:\/\/(www\.)?|\/$/g, '')}
+                    subtitle={formatChannelUrl(handleUrl)}
                     trailingIcon="open-in-new"
                     onPress={() => openWebUrl(handleUrl)}
                   />

@@ -14,6 +14,8 @@ interface ProfileDocument {
   profile: ProfileInput;
   /** `detailsRejected`: the server holds the settings but refused the name or the phone number. */
   syncStatus: 'synced' | 'pending' | 'detailsRejected';
+  /** Epoch milliseconds of the last upload; 0 while there is none of this version. */
+  uploadedAt: number;
 }
 
 export interface ProfileState extends ProfileDocument {
@@ -26,11 +28,14 @@ export interface ProfileState extends ProfileDocument {
 export type ProfileUpdate = (profile: ProfileInput) => Partial<ProfileInput> | undefined;
 
 const DOCUMENT_NAME = 'profile';
+/** The server can lose a valid push token, through a relay's false report or a restored backup. */
+const RENEWAL_INTERVAL_MS = 7 * 24 * 60 * 60_000;
 
 // `synced`, because the server holds no profile until the user saves one.
 const DEFAULT_DOCUMENT: ProfileDocument = {
   profile: { notificationsOn: false, topics: ALERT_TYPES },
   syncStatus: 'synced',
+  uploadedAt: 0,
 };
 
 /** The phone's copy of the profile is authoritative: a change is stored first and sent after. */
@@ -72,7 +77,11 @@ export class ProfileRepository {
       const { profile } = this.store.getState();
       const changes = update(profile);
       if (!changes) return;
-      await this.writeDocument({ profile: { ...profile, ...changes }, syncStatus: 'pending' });
+      await this.writeDocument({
+        profile: { ...profile, ...changes },
+        syncStatus: 'pending',
+        uploadedAt: 0,
+      });
       void this.syncWithServer();
     });
   }
@@ -104,15 +113,17 @@ export class ProfileRepository {
   }
 
   private async uploadPendingProfile(): Promise<void> {
-    const { profile, syncStatus } = this.store.getState();
-    if (syncStatus !== 'pending') return;
+    const { profile, syncStatus, uploadedAt } = this.store.getState();
+    const isRenewalDue = profile.notificationsOn && Date.now() - uploadedAt > RENEWAL_INTERVAL_MS;
+    if (syncStatus !== 'pending' && !isRenewalDue) return;
     const isSuperseded = () => this.store.getState().profile !== profile;
 
     const token = await this.services.deviceSession.getToken();
     if (isSuperseded()) return;
     const uploadStatus = await this.uploadProfile(token, profile);
     await this.storageMutex.runExclusive(async () => {
-      if (!isSuperseded()) await this.writeDocument({ profile, syncStatus: uploadStatus });
+      if (isSuperseded()) return;
+      await this.writeDocument({ profile, syncStatus: uploadStatus, uploadedAt: Date.now() });
     });
   }
 
