@@ -1,5 +1,6 @@
 <!doctype html>
-<html lang="en-ZA">
+<!-- Browsers can send page text to their vendors for translation, spelling and suggestions. -->
+<html lang="en-ZA" translate="no" spellcheck="false" writingsuggestions="false">
   <head>
     <meta charset="UTF-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />

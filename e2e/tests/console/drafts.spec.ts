@@ -2,7 +2,7 @@ import { TEST_LOGINS } from '@qapha/dev';
 
 import { expectSignedIn, signOut, submitSignIn } from './support/accounts';
 import { expect, test as base } from './support/fixtures';
-import { expectOpenRecord, getReplyBox, getRow, openRecord } from './support/inbox';
+import { addNote, expectOpenRecord, getReplyBox, getRow, openRecord } from './support/inbox';
 import { createTipOff } from './support/records';
 
 const DRAFT = 'Did you see the number plate?';
@@ -78,4 +78,12 @@ test('a reply of 1,001 characters is refused and kept', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toContainText('at most 1,000 characters');
   await expect(getReplyBox(page)).toHaveValue('a'.repeat(1001));
+});
+
+test('a double click sends one reply', async ({ page, tipOff }) => {
+  await page.getByRole('button', { name: 'Send reply' }).dblclick();
+  // Changes to a record are sent in sequence, so a second reply would precede this note.
+  await addNote(page, 'Asked for the plate.');
+
+  expect((await tipOff.fetchAsCitizen()).messages).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import { isSubmitShortcut } from '@/utils/keyboard';
 
 import { Dialog } from './Dialog';
 import { ErrorNotice } from './ErrorNotice';
+import classes from './FormDialog.module.css';
 
 interface FormDialogProps {
   title: string;
@@ -50,18 +51,23 @@ export function FormDialog({
   }
 
   return (
-    <Dialog title={title} size={size} onClose={requestClose}>
+    <Dialog
+      title={title}
+      size={size}
+      classNames={{ content: classes.content, body: classes.body }}
+      onClose={requestClose}
+    >
       <form
         noValidate
         autoComplete="off"
         onSubmit={submitAndFocusError}
         onKeyDown={submitOnCtrlEnter}
       >
-        <Stack gap="md">
-          {children}
+        <Stack gap="md">{children}</Stack>
+        <Stack gap="md" className={classes.footer}>
           <ErrorNotice error={mutation.error} />
           {isConfirmingDiscard ? (
-            <Group key="discard" gap="sm" mt="xs">
+            <Group key="discard" gap="sm">
               <Text role="alert" fw={700} flex={1}>
                 Discard what you typed?
               </Text>
@@ -73,7 +79,7 @@ export function FormDialog({
               </Button>
             </Group>
           ) : (
-            <Group key="submit" justify="flex-end" gap="sm" mt="xs">
+            <Group key="submit" justify="flex-end" gap="sm">
               <Button variant="default" onClick={requestClose}>
                 Cancel
               </Button>

@@ -3,6 +3,7 @@
   --hint-color: var(--mantine-color-dimmed);
 
   padding: var(--mantine-spacing-md);
+  border: 1px solid var(--qapha-border);
   border-radius: var(--mantine-radius-lg);
   background: var(--mantine-color-body);
   box-shadow: var(--mantine-shadow-sm);
