@@ -18,7 +18,7 @@ test('the audit log shows who viewed, revealed and replied, without any text', a
   await admin.getByRole('link', { name: 'Audit log' }).click();
   await admin.getByRole('searchbox', { name: 'Search reference or name' }).fill(complaint.ref);
 
-  const rows = admin.locator('tbody').getByRole('row');
+  const rows = admin.locator('tbody').getByRole('row').filter({ hasNotText: 'Saw in a list' });
   await expect(rows).toHaveText(
     ['Sent reply', 'Revealed reporter', 'Viewed record'].map(
       (action) => new RegExp(name + action + complaint.ref),

@@ -42,7 +42,8 @@ export function Page({ title, description, parent, actions, children }: PageProp
           {actions}
         </Group>
       </div>
-      <div className={classes.body} tabIndex={0}>
+      {/* Citizen text is edited only in the inbox and its dialogs, where spell check stays off. */}
+      <div className={classes.body} tabIndex={0} spellCheck>
         <Stack gap="lg">{children}</Stack>
       </div>
     </div>

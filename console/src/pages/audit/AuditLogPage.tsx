@@ -4,6 +4,7 @@ import type { AuditEntry } from '@qapha/api-types';
 
 import { type AuditQuery, useAuditEntries } from '@/api/audit';
 import { useStaffMembers } from '@/api/staffMembers';
+import { AuditDetail } from '@/components/audit/AuditDetail';
 import { type Column, DataTable } from '@/components/common/DataTable';
 import { DateRangeFilter } from '@/components/common/DateRangeFilter';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -15,7 +16,6 @@ import { SearchInput } from '@/components/common/SearchInput';
 import { TintBadge } from '@/components/common/TintBadge';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { AUDIT_ACTION_LABELS, AUDIT_ACTION_TINTS } from '@/utils/audit/actions';
-import { formatAuditDetail } from '@/utils/audit/detail';
 import { formatDateTime, parseDateParameter } from '@/utils/dates';
 import { findOptionValue, toOptions } from '@/utils/labels';
 
@@ -40,14 +40,7 @@ const COLUMNS: Column<AuditEntry>[] = [
     ),
   },
   { header: 'Record', render: ({ target }) => target },
-  {
-    header: 'Detail',
-    render: (entry) => (
-      <Text size="sm" c="dimmed">
-        {formatAuditDetail(entry)}
-      </Text>
-    ),
-  },
+  { header: 'Detail', render: (entry) => <AuditDetail entry={entry} /> },
 ];
 
 function parseAuditFilters(parameters: URLSearchParams): AuditQuery {
