@@ -1,71 +1,68 @@
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
+import { test } from '../tests/app/support/Phone';
 
-function getButton(app, name) {
-  return app.getByRole('button', { name });
-}
-
-test('Home, the drawer and Your privacy', async ({ app, t, capture }) => {
+test('Home, the drawer and Your privacy', async ({ phone, capture }) => {
   // The alert banner is the last part of Home to load.
-  await expect(getButton(app, / · /)).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: / · / })).toBeVisible();
   await capture('home');
-  await getButton(app, t('home:drawer.items.MySubmissions')).scrollIntoViewIfNeeded();
+  await phone.getButton('home:drawer.items.MySubmissions').scrollIntoViewIfNeeded();
   await capture('home-end');
 
-  await getButton(app, t('home:openMenu')).click();
-  await expect(getButton(app, t('home:drawer.close'))).toBeVisible();
+  await phone.getButton('home:openMenu').click();
+  await expect(phone.getButton('home:drawer.close')).toBeVisible();
   await capture('drawer');
 
-  await getButton(app, t('home:drawer.items.Privacy')).click();
-  await expect(app.getByText(t('privacy:summary.title'))).toBeVisible();
+  await phone.getButton('home:drawer.items.Privacy').click();
+  await expect(phone.getText('privacy:summary.title')).toBeVisible();
   await capture('privacy');
-  await getButton(app, t('privacy:deleteData.title')).scrollIntoViewIfNeeded();
+  await phone.getButton('privacy:deleteData.title').scrollIntoViewIfNeeded();
   await capture('privacy-end');
 });
 
-test('Support and helplines', async ({ app, t, capture }) => {
-  await getButton(app, t('home:tiles.Support')).click();
-  await expect(app.getByText(t('support:headline'))).toBeVisible();
+test('Support and helplines', async ({ phone, capture }) => {
+  await phone.getButton('home:tiles.Support').click();
+  await expect(phone.getText('support:headline')).toBeVisible();
   await capture('support');
 
-  const helpSection = getButton(app, t('support:help.safetyPlan.title'));
+  const helpSection = phone.getButton('support:help.safetyPlan.title');
   await helpSection.click();
   await helpSection.evaluate((element) => element.scrollIntoView());
   await capture('support-help');
 
-  await getButton(app, t('support:report.title')).click();
-  await expect(app.getByText(t('support:reportSheet.notSaved'))).toBeVisible();
+  await phone.getButton('support:report.title').click();
+  await expect(phone.getText('support:reportSheet.notSaved')).toBeVisible();
   await capture('support-report');
 
-  await getButton(app, t('actions.close')).click();
-  await getButton(app, t('support:moreNumbers')).click();
-  await expect(app.getByText(t('support:helplines.notice'))).toBeVisible();
+  await phone.getButton('actions.close').click();
+  await phone.getButton('support:moreNumbers').click();
+  await expect(phone.getText('support:helplines.notice')).toBeVisible();
   await capture('helplines');
 });
 
-test('screens opened from Support', async ({ app, t, capture }) => {
-  await getButton(app, t('home:tiles.Support')).click();
-  await getButton(app, t('support:findStation.title')).click();
-  await expect(app.getByRole('searchbox')).toBeVisible();
+test('screens opened from Support', async ({ phone, capture }) => {
+  await phone.getButton('home:tiles.Support').click();
+  await phone.getButton('support:findStation.title').click();
+  await expect(phone.page.getByRole('searchbox')).toBeVisible();
   await capture('support-finder');
 
-  await getButton(app, t('actions.quickExit')).click();
-  await getButton(app, t('home:tiles.Support')).click();
-  await getButton(app, t('support:report.title')).click();
-  await getButton(app, t('support:reportSheet.familyViolence')).click();
-  await expect(getButton(app, t('tipOff:sendAnonymously'))).toBeVisible();
+  await phone.getButton('actions.quickExit').click();
+  await phone.getButton('home:tiles.Support').click();
+  await phone.getButton('support:report.title').click();
+  await phone.getButton('support:reportSheet.familyViolence').click();
+  await expect(phone.getButton('tipOff:sendAnonymously')).toBeVisible();
   await capture('support-form');
 
-  await getButton(app, t('tipOff:category.label')).click();
-  await expect(app.getByRole('radiogroup')).toBeVisible();
+  await phone.getButton('tipOff:category.label').click();
+  await expect(phone.page.getByRole('radiogroup')).toBeVisible();
   await capture('support-form-select');
 });
 
-test('crash recovery', async ({ app, t, capture }) => {
-  await getButton(app, t('home:tipOff.title')).click();
-  await expect(getButton(app, t('tipOff:when.placeholder'))).toBeAttached();
+test('crash recovery', async ({ phone, capture }) => {
+  await phone.getButton('home:tipOff.title').click();
+  await expect(phone.getButton('tipOff:when.title')).toBeAttached();
   // The date picker formats a date while rendering.
-  await app.evaluate(() => Reflect.deleteProperty(Date.prototype, 'getMinutes'));
-  await getButton(app, t('tipOff:when.placeholder')).click();
-  await expect(getButton(app, t('crash.restart'))).toBeAttached();
+  await phone.page.evaluate(() => Reflect.deleteProperty(Date.prototype, 'getMinutes'));
+  await phone.getButton('tipOff:when.title').click();
+  await expect(phone.getButton('crash.restart')).toBeAttached();
   await capture('crash');
 });

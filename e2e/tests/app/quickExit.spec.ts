@@ -1,35 +1,33 @@
-import { expect, test } from '../../support/fixtures';
+import { expect } from '../../support/fixtures';
+import { test } from './support/Phone';
 
-function getButton(scope, name) {
-  return scope.getByRole('button', { name });
+async function openReportForm(phone) {
+  await phone.getButton('home:tiles.Support').click();
+  await phone.getButton('support:report.title').click();
+  await phone.getButton('support:reportSheet.familyViolence').click();
 }
 
-async function openReportForm(app) {
-  await getButton(app, 'Support & GBV').click();
-  await getButton(app, 'Report a matter').click();
-  await getButton(app, 'Violence at home').click();
-}
+test('acceptance check 11: Quick exit shows Home, and Back does not return', async ({ phone }) => {
+  const supportHeadline = phone.page.getByText('You are not alone.');
+  await phone.getButton('home:tiles.Support').click();
+  await expect(supportHeadline).toBeVisible();
 
-test('acceptance check 11: Quick exit shows Home, and Back does not return', async ({ app }) => {
-  await getButton(app, 'Support & GBV').click();
-  await expect(app.getByText('You are not alone.')).toBeVisible();
+  await phone.getButton('actions.quickExit').click();
 
-  await getButton(app, 'Quick exit').click();
-
-  await expect(getButton(app, 'Send a tip-off')).toBeVisible();
+  await expect(phone.getButton('home:tipOff.title')).toBeVisible();
   // Every screen in the history stays mounted, so Back has nothing to return to.
-  await expect(app.getByText('You are not alone.')).not.toBeAttached();
-  await expect(app.getByLabel('Back', { exact: true })).not.toBeAttached();
+  await expect(supportHeadline).not.toBeAttached();
+  await expect(phone.page.getByLabel('Back', { exact: true })).not.toBeAttached();
 });
 
-test('Quick exit from a sheet over the report form discards the typed text', async ({ app }) => {
-  const description = app.getByRole('textbox', { name: 'What happened?' });
-  await openReportForm(app);
+test('Quick exit from a sheet over the report form discards the typed text', async ({ phone }) => {
+  const description = phone.page.getByRole('textbox', { name: 'What happened?' });
+  await openReportForm(phone);
   await description.fill('He took my phone and locked the door last night.');
-  await getButton(app, 'Type of crime, Family violence').click();
+  await phone.getButton('tipOff:category.label').click();
 
-  await getButton(app.getByRole('dialog'), 'Quick exit').click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Quick exit' }).click();
 
-  await openReportForm(app);
+  await openReportForm(phone);
   await expect(description).toHaveValue('');
 });
