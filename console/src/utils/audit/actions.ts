@@ -10,6 +10,8 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   totpEnrolled: 'Set up two-step sign-in',
   recoveryCodeUsed: 'Used a recovery code',
   recoveryCodesReplaced: 'Replaced recovery codes',
+  submissionsListed: 'Saw in a list',
+  submissionsSearched: 'Searched',
   submissionViewed: 'Viewed record',
   photoViewed: 'Viewed photo',
   reporterRevealed: 'Revealed reporter',

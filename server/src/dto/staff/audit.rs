@@ -31,7 +31,7 @@ pub struct AuditEntry {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub actor: Option<StaffSummary>,
-    /// A ref, a staff e-mail address or the title of published content.
+    /// A ref, an inbox, a staff e-mail address or the title of published content.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub target: Option<String>,

@@ -33,6 +33,8 @@ pub enum AuditAction {
     StaffCreated,
     StaffChanged,
     StaffReset,
+    SubmissionsListed,
+    SubmissionsSearched,
     SubmissionViewed,
     PhotoViewed,
     ReporterRevealed,

@@ -11,9 +11,12 @@ use crate::{
         page::{Page, decode_cursor},
         staff::{AuditEntry, AuditQuery},
     },
-    entities::staff::audit_entry::{self, Column},
+    entities::staff::{
+        AuditAction,
+        audit_entry::{self, Column},
+    },
     error::ApiResult,
-    services::submissions::reference::normalize_reference,
+    services::submissions::reference::{REFERENCE_LENGTH, normalize_reference},
     validation::Validator,
 };
 
@@ -59,11 +62,11 @@ async fn build_search_condition(
     connection: &DatabaseConnection,
     text: &str,
 ) -> Result<Condition, DbErr> {
-    // The history of one ref is the usual search, and an index serves it.
-    let is_about_reference = Column::Target.eq(normalize_reference(text));
+    // The history of one ref is the usual search, and indexes serve it.
+    let is_about_reference = match_reference(&normalize_reference(text));
     let entries = audit_entry::Entity::find().filter(is_about_reference.clone());
     if entries.one(connection).await?.is_some() {
-        return Ok(is_about_reference.into());
+        return Ok(is_about_reference);
     }
     let lowercase_text = text.to_lowercase();
     let members = list_members(connection).await?;
@@ -77,4 +80,18 @@ async fn build_search_condition(
             "instr(lower(concat_ws(' ', target, detail)), lower(?))",
             [text],
         )))
+}
+
+/// A list or search has the refs that it showed in its `detail`.
+fn match_reference(reference: &str) -> Condition {
+    let list_actions = [
+        AuditAction::SubmissionsListed,
+        AuditAction::SubmissionsSearched,
+    ];
+    let is_in_list = Condition::all()
+        .add(Column::Action.is_in(list_actions))
+        .add(Column::Detail.contains(reference));
+    Condition::any()
+        .add(Column::Target.eq(reference))
+        .add_option((reference.len() == REFERENCE_LENGTH).then_some(is_in_list))
 }

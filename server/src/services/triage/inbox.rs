@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{
     access::find_readable_by_reference,
+    access_log::{record_listing, record_search},
     filter::{InboxFilter, find_key_range},
     search::build_search_condition,
     search_index::update_search_index,
@@ -19,14 +20,14 @@ use crate::{
         triage::{InboxItem, InboxQuery},
     },
     entities::{
-        staff::staff_member,
+        staff::{StaffRole, staff_member},
         submissions::{
             ComplaintType, Priority, SubmissionKind, SubmissionStatus, TipOffCategory, submission,
         },
     },
     error::{ApiResult, FieldErrorCode},
     services::staff::names::StaffNames,
-    validation::Validator,
+    validation::{Validator, omit_blank},
 };
 
 const DEFAULT_PAGE_SIZE: u64 = 50;
@@ -61,11 +62,27 @@ struct InboxRow {
     station_name: Option<String>,
 }
 
-/// Newest first.
+/// Newest first. The page holds excerpts, so it is audited before it is returned.
 pub async fn list_submissions(
     database: &Database,
     staff: &staff_member::Model,
     query: InboxQuery,
+) -> ApiResult<Page<InboxItem>> {
+    let filter = InboxFilter::new(staff, &query)?;
+    let page = find_page(database, staff.role, &query, &filter).await?;
+    if omit_blank(query.q.as_deref()).is_some() {
+        record_search(database, staff.id, filter.kind, &page.items).await?;
+    } else {
+        record_listing(database, staff.id, filter.kind, &page.items).await?;
+    }
+    Ok(page)
+}
+
+async fn find_page(
+    database: &Database,
+    role: StaffRole,
+    query: &InboxQuery,
+    filter: &InboxFilter,
 ) -> ApiResult<Page<InboxItem>> {
     let mut validator = Validator::default();
     let search_text = validator.check_optional_text("q", query.q.as_deref(), MAX_SEARCH_LENGTH);
@@ -74,10 +91,9 @@ pub async fn list_submissions(
     validator.check_condition("limit", is_valid_size, FieldErrorCode::OutOfRange);
     validator.finish()?;
     let cursor: Option<i64> = decode_cursor(query.cursor.as_deref())?;
-    let filter = InboxFilter::new(staff, &query)?;
 
     if let Some(text) = &search_text
-        && let Some(row) = find_readable_by_reference(&database.reader, staff.role, text).await?
+        && let Some(row) = find_readable_by_reference(&database.reader, role, text).await?
     {
         return Ok(load_page(database, submission::Column::Id.eq(row.id), page_size).await?);
     }
@@ -91,7 +107,7 @@ pub async fn list_submissions(
     let condition = match &search_text {
         Some(text) => {
             update_search_index(database).await?;
-            build_search_condition(&filter, text, keys, page_size + 1)
+            build_search_condition(filter, text, keys, page_size + 1)
         }
         None => filter.build_page_condition(keys, page_size + 1),
     };

@@ -3,6 +3,7 @@ mod audit;
 mod duplicates;
 mod fixture;
 mod inbox;
+mod list_audit;
 mod overview;
 mod phone;
 mod referrals;
