@@ -3,7 +3,8 @@
 use std::net::IpAddr;
 
 use axum::{
-    extract::FromRequestParts,
+    body::Bytes,
+    extract::{FromRequest, FromRequestParts, Request},
     http::{
         HeaderMap,
         header::{HOST, ORIGIN},
@@ -14,6 +15,7 @@ use axum::{
 use axum_extra::extract::cookie::{Cookie, CookieJar, SameSite};
 use sea_orm::{ActiveEnum, Iterable};
 
+use super::extract::to_body_error;
 use crate::{
     entities::staff::{StaffRole, staff_member},
     error::{ApiError, ApiResult, ErrorCode},
@@ -130,6 +132,16 @@ async fn require_role(
         return Err(ApiError::new(ErrorCode::Forbidden, detail));
     }
     Ok(session.member)
+}
+
+/// Receives the whole body before the extractors check the session. Otherwise a member could keep
+/// a request open, and complete it after an admin has disabled the account.
+pub async fn buffer_request_body(request: Request) -> ApiResult<Request> {
+    let (parts, body) = request.into_parts();
+    let bytes = Bytes::from_request(Request::from_parts(parts.clone(), body), &())
+        .await
+        .map_err(|rejection| to_body_error(rejection.status()))?;
+    Ok(Request::from_parts(parts, bytes.into()))
 }
 
 /// The cookie is `Secure` except on a loopback host, where there is no TLS.

@@ -1,7 +1,9 @@
+use axum::middleware::map_request;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
     handlers::content::{alerts, images, people, public, social},
+    http::staff_auth::buffer_request_body,
     state::AppState,
 };
 
@@ -18,6 +20,11 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(images::upload_image))
         .routes(routes!(images::get_staff_image))
         .routes(routes!(images::get_staff_thumbnail))
+        .merge(build_publishing_router())
+}
+
+fn build_publishing_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
         .routes(routes!(people::list_staff_people, people::create_person))
         .routes(routes!(people::get_staff_person, people::update_person))
         .routes(routes!(people::set_person_visibility))
@@ -30,4 +37,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
             social::update_social_channel,
             social::delete_social_channel
         ))
+        .route_layer(map_request(buffer_request_body))
 }

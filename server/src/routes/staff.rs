@@ -1,7 +1,9 @@
+use axum::middleware::map_request;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
     handlers::staff::{account, administration, sessions},
+    http::staff_auth::buffer_request_body,
     state::AppState,
 };
 
@@ -20,4 +22,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(administration::change_staff_member))
         .routes(routes!(administration::reset_staff_member))
         .routes(routes!(administration::list_audit_entries))
+        .route_layer(map_request(buffer_request_body))
 }

@@ -1,9 +1,11 @@
+use axum::middleware::map_request;
 use utoipa::OpenApi;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
     dto::triage::InboxView,
     handlers::triage::{changes, detail, inbox, overview, retention, templates, thread},
+    http::staff_auth::buffer_request_body,
     state::AppState,
 };
 
@@ -40,4 +42,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(retention::get_retention_policy))
         .routes(routes!(retention::change_retention_policy))
         .routes(routes!(retention::preview_retention))
+        .route_layer(map_request(buffer_request_body))
 }

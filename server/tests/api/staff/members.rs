@@ -1,4 +1,5 @@
-use futures_util::future::join_all;
+use axum::body::Body;
+use futures_util::{future::join_all, stream};
 use qapha_server::services::staff::members::list_members;
 use serde_json::{Value, json};
 
@@ -171,4 +172,26 @@ async fn two_admins_cannot_disable_each_other_concurrently() {
         members.iter().filter(|member| !member.is_disabled).count(),
         1
     );
+}
+
+#[tokio::test]
+async fn a_disabled_admin_cannot_complete_a_request_begun_earlier() {
+    let app = TestApp::start().await;
+    let first = app.sign_in_as(StaffRole::Admin).await;
+    let second = app.sign_in_as(StaffRole::Admin).await;
+    let second_member = second.read_session().await;
+    let delayed_body = Body::from_stream(stream::once(async move {
+        first
+            .change_member(&second_member, json!({"isDisabled": true}))
+            .await
+            .expect_status(200);
+        serde_json::to_vec(&json!({"email": "spare@qapha.test", "name": "Spare", "role": "admin"}))
+    }));
+
+    let response = second
+        .with_header("content-type", "application/json")
+        .send_request("POST", "/staff/members", delayed_body)
+        .await;
+
+    response.expect_problem(401, "unauthorized");
 }
