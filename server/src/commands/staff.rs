@@ -40,7 +40,7 @@ pub async fn run_command(command: StaffCommand) -> anyhow::Result<()> {
 
 fn read_password() -> std::io::Result<String> {
     if stdin().is_terminal() {
-        eprint!("Password (12 to 128 characters): ");
+        return rpassword::prompt_password("Password (12 to 128 characters): ");
     }
     Ok(stdin().lines().next().transpose()?.unwrap_or_default())
 }
