@@ -14,9 +14,10 @@ use metrics_exporter_prometheus::PrometheusBuilder;
 
 use crate::state::AppState;
 
-/// Their records are named and store only the day. A log line or a counter would give back the
-/// time, by which they could be matched to an anonymous tip-off.
-const UNRECORDED_ROUTES: [&str; 2] = ["/complaints", "/profile"];
+/// Complaints and profiles are named and store only the day. A log line or a counter would give
+/// back the time, by which they could be matched to an anonymous tip-off. So would the sign-in that
+/// precedes each complaint.
+const UNRECORDED_ROUTES: [&str; 3] = ["/auth/anonymous", "/complaints", "/profile"];
 const METHOD_LABELS: [&str; 6] = ["GET", "POST", "PUT", "DELETE", "HEAD", "PATCH"];
 const DURATION_BUCKETS: [f64; 9] = [0.001, 0.005, 0.025, 0.1, 0.25, 1.0, 2.5, 5.0, 15.0];
 const UPKEEP_INTERVAL: Duration = Duration::from_secs(1);
@@ -42,11 +43,16 @@ fn get_method_label(method: &Method) -> &'static str {
 }
 
 fn record_request(method: &'static str, route: &str, status: StatusCode, duration: Duration) {
-    tracing::info!(
+    let line = format_args!(
         "{method} {route} {} {}us",
         status.as_str(),
         duration.as_micros()
     );
+    if status.is_server_error() {
+        tracing::warn!("{line}");
+    } else {
+        tracing::info!("{line}");
+    }
     metrics::histogram!(
         "qapha_http_request_duration_seconds",
         "method" => method,

@@ -149,7 +149,7 @@ async fn the_log_does_not_give_the_time_of_a_complaint_or_profile() {
 
     assert_no_secret(
         server.read_log().as_bytes(),
-        &["/complaints", "/profile"].map(str::to_owned),
+        &["/auth/anonymous", "/complaints", "/profile"].map(str::to_owned),
     );
 }
 
