@@ -10,6 +10,10 @@ use url::Url;
 
 use crate::keys::SecretKey;
 
+/// The source address that deploy/nginx.conf uses. Other local clients come from 127.0.0.1, so
+/// their forwarding headers are not trusted.
+const NGINX_NETWORK: &str = "127.0.80.1/32";
+
 #[derive(Clone)]
 pub struct Config {
     pub secret_key: SecretKey,
@@ -42,7 +46,7 @@ impl Config {
             push_relay_url: variables.parse_optional("PUSH_RELAY_URL")?,
             staff_totp_required: variables.parse_or("STAFF_TOTP_REQUIRED", "true")?,
             rate_limit_per_minute: variables.parse_or("RATE_LIMIT_PER_MINUTE", "3000")?,
-            trusted_proxies: variables.parse_list("TRUSTED_PROXIES")?,
+            trusted_proxies: variables.parse_list_or("TRUSTED_PROXIES", NGINX_NETWORK)?,
             client_timeout: Duration::from_secs(timeout_seconds.get().into()),
             metrics_address: variables.parse_optional("METRICS_ADDRESS")?,
         })
@@ -58,8 +62,12 @@ impl<F: Fn(&str) -> Option<String>> Variables<F> {
         value.map(|value| parse_value(name, &value)).transpose()
     }
 
-    fn parse_list<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Vec<T>> {
-        let text = self.0(name).unwrap_or_default();
+    fn parse_list_or<T: FromStr<Err: Display>>(
+        &self,
+        name: &str,
+        default: &str,
+    ) -> anyhow::Result<Vec<T>> {
+        let text: String = self.parse_or(name, default)?;
         text.split_terminator(',')
             .map(|item| parse_value(name, item.trim()))
             .collect()

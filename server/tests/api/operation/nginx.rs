@@ -10,6 +10,7 @@ use super::rate_limit::{start_limited_app, write_as};
 use crate::support::{
     TestApp, TestClient,
     process::{ServerProcess, create_network_client},
+    staff::{STAFF_PASSWORD, StaffRole},
     submissions::create_jpeg,
     wait_until,
 };
@@ -116,7 +117,7 @@ async fn the_largest_photo_passes_over_tls_without_a_temporary_file() {
 #[tokio::test]
 #[ignore = "needs nginx and openssl"]
 async fn the_rate_limit_follows_the_real_address_and_not_a_forged_header() {
-    let deployment = Deployment::start(start_limited_app("127.0.0.1/32").await).await;
+    let deployment = Deployment::start(start_limited_app("").await).await;
     let client = deployment.create_client(CLIENT_ADDRESS);
     let other_client = deployment.create_client("127.0.0.78");
 
@@ -141,5 +142,29 @@ async fn a_stopped_server_gives_503_and_no_log_holds_the_client_address() {
     let nginx_log = fs::read_to_string(deployment.app.directory.path().join("nginx.log")).unwrap();
     for log in [nginx_log, deployment.server.read_log()] {
         assert!(!log.contains(CLIENT_ADDRESS), "{log}");
+    }
+}
+
+#[tokio::test]
+#[ignore = "needs nginx and openssl"]
+async fn the_origin_check_receives_the_public_host_and_port() {
+    let app = TestApp::start().await;
+    let email = app.create_staff(StaffRole::Operator).await;
+    let credentials = json!({"email": email, "password": STAFF_PASSWORD});
+    let deployment = Deployment::start(app).await;
+    let client = deployment
+        .create_client(CLIENT_ADDRESS)
+        .with_header("host", "qapha.test:8443");
+
+    for (origin, expected_status) in [
+        ("https://qapha.test:8443", 201),
+        ("https://qapha.test", 403),
+    ] {
+        let response = client
+            .with_header("origin", origin)
+            .post("/staff/sessions", &credentials)
+            .await;
+
+        response.expect_status(expected_status);
     }
 }
