@@ -64,10 +64,11 @@ pub async fn purge_submissions(database: &Database, today: NaiveDate) -> ApiResu
     if load_policy(&database.reader).await?.is_compaction_pending {
         compact_search_index(database).await?;
         set_compaction_pending(&database.writer, false).await?;
-        // The write-ahead log holds earlier versions of the overwritten pages.
-        let checkpoint = "PRAGMA wal_checkpoint(TRUNCATE)";
-        database.writer.execute_unprepared(checkpoint).await?;
     }
+    // The write-ahead log holds earlier versions of pages: purged submissions, deleted profiles
+    // and the order of commits. A backup in progress prevents this; the next run tries again.
+    let checkpoint = "PRAGMA wal_checkpoint(TRUNCATE)";
+    database.writer.execute_unprepared(checkpoint).await?;
     Ok(())
 }
 

@@ -267,3 +267,13 @@ async fn a_period_outside_1_to_36500_days_is_refused() {
         response.expect_field_error("retentionDays", "outOfRange");
     }
 }
+
+#[tokio::test]
+async fn each_run_empties_the_write_ahead_log_even_without_a_period() {
+    let (fixture, _) = Fixture::start_with_tip_off().await;
+
+    run_purge(&fixture).await;
+
+    let log_path = fixture.app.directory.path().join("qapha.db-wal");
+    assert_eq!(log_path.metadata().unwrap().len(), 0);
+}
