@@ -22,12 +22,15 @@ const QUEUED_KEYS_SQL: &str =
     "SELECT submission_key FROM search_queue WHERE submission_key BETWEEN ? AND ?";
 
 /// The rowid, `words` and `facets` of a submission. Reporter details are omitted, because a search
-/// for a name would reveal them without an audit entry.
+/// for a name would reveal them without a reveal's audit entry. Only the first 1,000 messages
+/// are included, so that one flooded thread cannot hold the write lock or exceed SQLite's limits.
 const DOCUMENT_SQL: &str = "
     SELECT
         key,
         concat_ws(' ', description, suspect_info,
-            (SELECT group_concat(body, ' ') FROM submission_message WHERE submission_key = key),
+            (SELECT group_concat(body, ' ') FROM (
+                SELECT body FROM submission_message
+                WHERE submission_key = key ORDER BY position LIMIT 1000)),
             (SELECT group_concat(body, ' ') FROM internal_note WHERE submission_key = key),
             (SELECT group_concat(concat_ws(' ', destination, case_number, summary), ' ')
              FROM referral WHERE submission_key = key)),

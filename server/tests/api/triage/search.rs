@@ -118,3 +118,22 @@ async fn a_complaint_is_found_by_its_text_but_not_by_its_masked_reporter() {
             .is_empty()
     );
 }
+
+#[tokio::test]
+async fn only_the_first_1000_messages_of_a_thread_are_indexed() {
+    let (fixture, tip_off) = Fixture::start_with_tip_off().await;
+    let insertion = "
+        WITH RECURSIVE series(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM series LIMIT 999)
+        INSERT INTO submission_message (submission_key, position, created_at, id, author, body)
+        SELECT key, n, created_at, randomblob(16), 'citizen', 'filler' FROM series, submission";
+    fixture.app.execute_sql(insertion).await;
+
+    fixture.send_update(&tip_off, "bakkie").await;
+    fixture.send_update(&tip_off, "tavern").await;
+
+    assert_eq!(
+        search_tip_offs(&fixture, "bakkie").await,
+        [get_ref(&tip_off)]
+    );
+    assert!(search_tip_offs(&fixture, "tavern").await.is_empty());
+}
