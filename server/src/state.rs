@@ -21,7 +21,7 @@ pub struct AppState(Arc<SharedState>);
 pub struct SharedState {
     pub config: Config,
     pub database: Database,
-    /// Runs PIN and password hashing.
+    /// Runs PIN hashing.
     pub hashing_pool: CpuPool,
     pub limits: Limits,
     pub photo_pipeline: PhotoPipeline,

@@ -8,6 +8,7 @@ use utoipa::{
     },
 };
 
+use super::staff_auth::SESSION_COOKIE_NAME;
 use crate::{entities::province::Province, error::Problem};
 
 #[derive(OpenApi)]
@@ -33,7 +34,7 @@ fn add_security_schemes(document: &mut openapi::OpenApi) {
     let components = document.components.get_or_insert_default();
     let token = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
     components.add_security_scheme("citizenToken", token);
-    let cookie = ApiKey::Cookie(ApiKeyValue::new("qapha_session"));
+    let cookie = ApiKey::Cookie(ApiKeyValue::new(SESSION_COOKIE_NAME));
     components.add_security_scheme("staffSession", SecurityScheme::ApiKey(cookie));
 }
 

@@ -1,5 +1,6 @@
 //! Business rules and queries.
 
+mod conflicts;
 pub mod content;
 pub mod import;
 pub mod photos;

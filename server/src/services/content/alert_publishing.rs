@@ -5,8 +5,7 @@ use super::{
     alerts::get_staff_alert,
     images::check_image_exists,
     publishing::{
-        AuditedContent, check_replay, check_version, check_year, get_visibility_action,
-        record_change,
+        AuditedContent, check_year, get_visibility_action, record_change, require_version,
     },
 };
 use crate::{
@@ -24,7 +23,10 @@ use crate::{
         staff::AuditAction,
     },
     error::{ApiError, ApiResult},
-    services::push::{audience::get_reach, outbox},
+    services::{
+        conflicts::{check_replay, check_version},
+        push::{audience::get_reach, outbox},
+    },
     state::AppState,
     validation::Validator,
 };
@@ -57,7 +59,7 @@ pub async fn create_alert(
 
     let transaction = state.database.begin_write().await?;
     if let Some(stored) = Entity::find_by_id(alert.id).one(&transaction).await? {
-        check_replay(&replace_content(&stored, alert), &stored)?;
+        check_replay(replace_content(&stored, alert) == stored)?;
         return get_staff_alert(&transaction, stored.id)
             .await
             .map(Outcome::Replayed);
@@ -83,7 +85,7 @@ pub async fn update_alert(
     let stored = find_alert(&transaction, id).await?;
     let mut alert = replace_content(&stored, content);
     if alert != stored {
-        check_version(input.version, stored.version)?;
+        check_version(require_version(input.version)?, stored.version)?;
         check_image_exists(&transaction, alert.image_id).await?;
         alert.version += 1;
         alert = alert

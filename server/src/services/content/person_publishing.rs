@@ -6,8 +6,7 @@ use super::{
     images::check_image_exists,
     people::get_person,
     publishing::{
-        AuditedContent, check_replay, check_version, check_year, get_visibility_action,
-        record_change,
+        AuditedContent, check_year, get_visibility_action, record_change, require_version,
     },
 };
 use crate::{
@@ -22,7 +21,10 @@ use crate::{
         stations::station,
     },
     error::{ApiError, ApiResult, FieldErrorCode},
-    services::stations::names::to_name_key,
+    services::{
+        conflicts::{check_replay, check_version},
+        stations::names::to_name_key,
+    },
     state::AppState,
     validation::Validator,
 };
@@ -50,7 +52,7 @@ pub async fn create_person(
     let person = validate_person(&input)?;
     let transaction = state.database.begin_write().await?;
     if let Some(stored) = Entity::find_by_id(person.id).one(&transaction).await? {
-        check_replay(&replace_content(&stored, person), &stored)?;
+        check_replay(replace_content(&stored, person) == stored)?;
         return get_person(&transaction, Scope::Staff, stored.id)
             .await
             .map(Outcome::Replayed);
@@ -74,7 +76,7 @@ pub async fn update_person(
     let stored = find_person(&transaction, id).await?;
     let mut person = replace_content(&stored, content);
     if person != stored {
-        check_version(input.version, stored.version)?;
+        check_version(require_version(input.version)?, stored.version)?;
         check_references(&transaction, &person).await?;
         person.version += 1;
         record_change(&transaction, staff_id, AuditAction::ContentChanged, &person).await?;

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::{
     entities::staff::AuditAction,
-    error::{ApiError, ApiResult, ErrorCode, FieldErrorCode},
+    error::{ApiError, ApiResult, FieldErrorCode},
     services::staff::audit::{AuditEvent, record_audit_entry},
     validation::Validator,
 };
@@ -37,27 +37,9 @@ pub fn get_visibility_action(active: bool) -> AuditAction {
     }
 }
 
-/// Refuses an edit that would overwrite a colleague's.
-pub fn check_version(edited_version: Option<i64>, stored_version: i64) -> ApiResult<()> {
-    match edited_version {
-        None => Err(ApiError::invalid_field("version", FieldErrorCode::Required)),
-        Some(version) if version == stored_version => Ok(()),
-        Some(version) => Err(ApiError::new(
-            ErrorCode::VersionConflict,
-            format!("version is {version}, but the stored version is {stored_version}"),
-        )),
-    }
-}
-
-/// Refuses a repeated id with other content, which a replay would discard silently.
-pub fn check_replay<T: PartialEq>(requested: &T, stored: &T) -> ApiResult<()> {
-    if requested == stored {
-        return Ok(());
-    }
-    Err(ApiError::new(
-        ErrorCode::IdConflict,
-        "id is already published with different content",
-    ))
+/// `POST` and `PUT` share an input type, and only `PUT` needs its `version`.
+pub fn require_version(version: Option<i64>) -> ApiResult<i64> {
+    version.ok_or_else(|| ApiError::invalid_field("version", FieldErrorCode::Required))
 }
 
 /// Dates are stored as text, which sorts chronologically only for four-digit years.

@@ -12,6 +12,7 @@ use crate::{
     },
     error::{ApiError, ApiResult, ErrorCode},
     services::{
+        conflicts::check_version,
         staff::audit::{AuditAction, AuditEvent, record_audit_entry},
         submissions::thread::append_status_event,
     },
@@ -52,13 +53,7 @@ impl<'a> Edit<'a> {
     }
 
     pub fn check_version(&self, expected_version: i64) -> ApiResult<()> {
-        let version = self.current.version;
-        if version != expected_version {
-            let detail =
-                format!("version is {expected_version}, but the submission is at {version}");
-            return Err(ApiError::new(ErrorCode::VersionConflict, detail));
-        }
-        Ok(())
+        check_version(expected_version, self.current.version)
     }
 
     pub fn check_open(&self) -> ApiResult<()> {
@@ -96,14 +91,4 @@ impl<'a> Edit<'a> {
             .with_optional_detail(detail);
         record_audit_entry(self.transaction, event).await
     }
-}
-
-/// Accepts a request whose client-generated id is already stored only if its content is the same.
-/// Acknowledging different content would discard it silently.
-pub fn check_replay(has_same_content: bool) -> ApiResult<()> {
-    if !has_same_content {
-        let detail = "id is already stored with different content";
-        return Err(ApiError::new(ErrorCode::IdConflict, detail));
-    }
-    Ok(())
 }

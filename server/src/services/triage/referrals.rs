@@ -6,10 +6,7 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use super::{
-    edit::{Edit, check_replay},
-    redaction::redact_reporter,
-};
+use super::{edit::Edit, redaction::redact_reporter};
 use crate::{
     calendar::get_current_time,
     database::Database,
@@ -20,7 +17,7 @@ use crate::{
         triage::referral::{self, Column},
     },
     error::{ApiError, ApiResult, FieldErrorCode},
-    services::staff::names::StaffNames,
+    services::{conflicts::check_replay, staff::names::StaffNames},
     validation::Validator,
 };
 

@@ -6,10 +6,7 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use super::{
-    access::load_readable,
-    edit::{Edit, check_replay},
-};
+use super::{access::load_readable, edit::Edit};
 use crate::{
     calendar::get_current_time,
     database::Database,
@@ -21,6 +18,7 @@ use crate::{
     },
     error::ApiResult,
     services::{
+        conflicts::check_replay,
         staff::names::StaffNames,
         submissions::thread::{MAX_MESSAGE_LENGTH, MessageContent, append_message},
     },

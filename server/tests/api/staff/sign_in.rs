@@ -2,7 +2,7 @@ use futures_util::future::join_all;
 use serde_json::json;
 
 use crate::support::{
-    TestApp,
+    TestApp, count_status,
     staff::{STAFF_PASSWORD, StaffRole},
 };
 
@@ -76,13 +76,8 @@ async fn fifty_concurrent_guesses_get_five_verifications() {
     let attempts = (0..50).map(|_| app.attempt_sign_in("nobody@qapha.test", "wrong"));
     let responses = join_all(attempts).await;
 
-    let count_status = |status| {
-        responses
-            .iter()
-            .filter(|response| response.status == status)
-            .count()
-    };
-    assert_eq!((count_status(401), count_status(429)), (5, 45));
+    assert_eq!(count_status(&responses, 401), 5);
+    assert_eq!(count_status(&responses, 429), 45);
 }
 
 #[tokio::test]

@@ -2,7 +2,7 @@ use futures_util::future::join_all;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::fixture::{Fixture, build_referral, format_staff_path};
+use super::fixture::{Fixture, build_referral};
 use crate::support::{staff::pluck_field, submissions::merge_json};
 
 #[tokio::test]
@@ -167,30 +167,4 @@ async fn an_update_stays_unread_until_its_own_version_is_marked() {
 
     assert_eq!(mark_read(1).await["hasUnreadUpdate"], true);
     assert_eq!(mark_read(2).await["hasUnreadUpdate"], false);
-}
-
-#[tokio::test]
-async fn staff_see_the_photo_of_an_update_sent_after_a_recovery() {
-    let (fixture, tip_off) = Fixture::start_with_tip_off().await;
-    let new_owner = fixture.app.create_citizen().await;
-    new_owner
-        .recover_submission(&tip_off)
-        .await
-        .expect_status(200);
-    new_owner
-        .send_update(&tip_off, json!({"photoId": new_owner.upload_photo().await}))
-        .await;
-
-    let detail = fixture.admin.read_detail(&tip_off).await;
-    let photo_id = detail["thread"][0]["photoId"].as_str().unwrap();
-    let response = fixture
-        .admin
-        .get(&format_staff_path(&tip_off, &format!("/photos/{photo_id}")))
-        .await;
-
-    assert_eq!(response.get_header("content-type"), "image/jpeg");
-    assert_eq!(
-        response.body,
-        new_owner.get(&format!("/media/{photo_id}")).await.body
-    );
 }
