@@ -20,22 +20,32 @@ export interface Backend extends HttpService {
 
 interface BackendOptions {
   dataDirectory: string;
-  host: string;
-  port: number;
+  host?: string;
+  port?: number;
   environment?: ServerEnvironment;
 }
 
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { dataDirectory, host, port } = options;
-  // The marker is written last, so an interrupted seeding starts again from an empty directory.
-  const seedMarkerPath = path.join(dataDirectory, 'seeded');
-  const isSeeded = existsSync(seedMarkerPath);
-  if (!isSeeded) {
-    rmSync(dataDirectory, { recursive: true, force: true });
-    mkdirSync(dataDirectory, { recursive: true });
-  }
+  await seedDataDirectory(options.dataDirectory);
+  return startServices(options);
+}
 
+/** Seeds through a server of its own, so that the caller's settings cannot refuse the samples. */
+async function seedDataDirectory(dataDirectory: string) {
+  // The marker is written last, so an interrupted seeding starts again from an empty directory.
+  const markerPath = path.join(dataDirectory, 'seeded');
+  if (existsSync(markerPath)) return;
+  rmSync(dataDirectory, { recursive: true, force: true });
+  mkdirSync(dataDirectory, { recursive: true });
+
+  const backend = await startServices({ dataDirectory });
+  await seedDatabase(backend).finally(backend.stop);
+  writeFileSync(markerPath, '');
+}
+
+async function startServices(options: BackendOptions): Promise<Backend> {
   const relay = await startFakeRelay();
+  const { dataDirectory, host = '127.0.0.1', port = await findFreePort() } = options;
   const environment = {
     SECRET_KEY: DEVELOPMENT_SECRET_KEY,
     DATABASE_URL: `sqlite://${path.join(dataDirectory, 'qapha.db')}`,
@@ -45,7 +55,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...options.environment,
   };
   const server = await startServer(environment, host, port);
-  const backend: Backend = {
+  return {
     url: server.url,
     relay,
     dataDirectory,
@@ -54,22 +64,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       await Promise.all([server.stop(), relay.stop()]);
     },
   };
-
-  if (!isSeeded) {
-    await seedDatabase(backend).catch(async (error) => {
-      await backend.stop();
-      throw error;
-    });
-    writeFileSync(seedMarkerPath, '');
-  }
-  return backend;
 }
 
 /** Starts a backend on a free loopback port. Stopping it deletes its database. */
 export async function startTemporaryBackend(environment?: ServerEnvironment): Promise<Backend> {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'qapha-'));
-  const port = await findFreePort();
-  const backend = await startBackend({ dataDirectory, host: '127.0.0.1', port, environment });
+  const backend = await startBackend({ dataDirectory, environment });
   return {
     ...backend,
     async stop() {
