@@ -73,3 +73,21 @@ test('a select with 1,200 options mounts only the first rows', () => {
 
   expect(screen.getAllByRole('radio')).toHaveLength(20);
 });
+
+test('a render of the screen does not remount the rows of an open select', () => {
+  const onChange = openSelect();
+  const row = screen.getByRole('radio', { name: /Jeppe/ });
+
+  screen.rerender(
+    <Select
+      label="Station"
+      isSearchable
+      options={[...STATIONS]}
+      value={null}
+      onChange={onChange}
+    />,
+  );
+  fireEvent.press(row);
+
+  expect(onChange).toHaveBeenCalledWith('1');
+});

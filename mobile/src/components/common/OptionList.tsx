@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import type { RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 
 import { normalizeSearchText } from '@/utils/searchText';
 
@@ -23,7 +24,23 @@ interface OptionListProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
+const SelectHandlerContext = createContext<((value: string) => void) | null>(null);
+
 function ignoreStateChange(): void {}
+
+// The picker uses this as a component type. An inline function would remount every row on each
+// render and lose a press in progress.
+function PickerRow({ item, label, value, isSelected }: RenderListItemPropsInterface<string>) {
+  const selectValue = useContext(SelectHandlerContext);
+  return (
+    <OptionRow
+      {...item}
+      label={label}
+      isSelected={isSelected}
+      onPress={() => selectValue?.(value)}
+    />
+  );
+}
 
 /**
  * The picker's list, permanently open inside a `Sheet`. The picker's own modal is not used because
@@ -49,6 +66,11 @@ export function OptionList<Value extends string>({
   const normalizedQuery = normalizeSearchText(query);
   const matches = indexedOptions.filter(({ searchText }) => searchText.includes(normalizedQuery));
 
+  function selectValue(selectedValue: string) {
+    const selectedOption = options.find((option) => option.value === selectedValue);
+    if (selectedOption) onSelect(selectedOption.value);
+  }
+
   return (
     <>
       {isSearchable && (
@@ -61,33 +83,28 @@ export function OptionList<Value extends string>({
           message={t('states.noMatchesMessage')}
         />
       ) : (
-        <DropDownPicker
-          open
-          setOpen={ignoreStateChange}
-          value={value}
-          setValue={ignoreStateChange}
-          items={matches}
-          listMode="FLATLIST"
-          dropDownDirection="BOTTOM"
-          props={{ style: styles.trigger }}
-          containerStyle={styles.shrinkable}
-          dropDownContainerStyle={styles.listContainer}
-          flatListProps={{
-            role: 'radiogroup',
-            'aria-label': label,
-            keyboardShouldPersistTaps: 'handled',
-            initialNumToRender: 20,
-            style: styles.shrinkable,
-          }}
-          renderListItem={(row) => (
-            <OptionRow
-              {...row.item}
-              label={row.label}
-              isSelected={row.isSelected}
-              onPress={() => onSelect(row.value)}
-            />
-          )}
-        />
+        <SelectHandlerContext value={selectValue}>
+          <DropDownPicker<string>
+            open
+            setOpen={ignoreStateChange}
+            value={value}
+            setValue={ignoreStateChange}
+            items={matches}
+            listMode="FLATLIST"
+            dropDownDirection="BOTTOM"
+            props={{ style: styles.trigger }}
+            containerStyle={styles.shrinkable}
+            dropDownContainerStyle={styles.listContainer}
+            flatListProps={{
+              role: 'radiogroup',
+              'aria-label': label,
+              keyboardShouldPersistTaps: 'handled',
+              initialNumToRender: 20,
+              style: styles.shrinkable,
+            }}
+            renderListItem={PickerRow}
+          />
+        </SelectHandlerContext>
       )}
     </>
   );
