@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { systemPrompts } from './src/i18n/en/common.json';
+import af from './src/i18n/af/common.json';
+import en from './src/i18n/en/common.json';
+import xh from './src/i18n/xh/common.json';
+import zu from './src/i18n/zu/common.json';
 
 const APPLICATION_ID = 'org.qapha.app';
 const BRAND_COLOR = '#2D5AF0';
@@ -20,6 +23,13 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
+const locales = {
+  en: { ios: en.systemPrompts },
+  zu: { ios: zu.systemPrompts },
+  xh: { ios: xh.systemPrompts },
+  af: { ios: af.systemPrompts },
+};
+
 const config: ExpoConfig = {
   name: 'Qapha',
   slug: 'qapha',
@@ -30,11 +40,12 @@ const config: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   extra: { hasAndroidMapKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     infoPlist: {
-      ...systemPrompts,
+      ...en.systemPrompts,
       // Local networking lets a development build reach the server on the developer's computer.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -65,6 +76,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [

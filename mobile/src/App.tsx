@@ -13,6 +13,7 @@ import { UiProviders } from '@/components/app/UiProviders';
 import { ContentSync } from '@/components/content/ContentSync';
 import { ProfileProvider } from '@/components/profile/ProfileProvider';
 import { SubmissionsProvider } from '@/components/submissions/SubmissionsProvider';
+import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootStack } from '@/navigation/RootStack';
 import { createAppServices } from '@/services/appServices';
@@ -30,7 +31,8 @@ export function App({ adapters, apiUrl }: AppProps) {
   const { queryClient, persistOptions, navigationRef } = services;
   const isDark = useColorScheme() === 'dark';
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
-  const isReady = areFontsLoaded || fontError !== null;
+  const isLanguageLoaded = useLanguageSync(services.languageStore);
+  const isReady = isLanguageLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => subscribeToDeviceEvents(), []);
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { DrawerScreen } from '@/screens/home/DrawerScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LanguageScreen } from '@/screens/language/LanguageScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 import { HelplinesScreen } from '@/screens/support/HelplinesScreen';
 import { SupportScreen } from '@/screens/support/SupportScreen';
@@ -10,6 +11,7 @@ import type { RouteTable } from './types';
 export type CoreParamList = {
   Home: undefined;
   Drawer: undefined;
+  Language: undefined;
   Support: undefined;
   Helplines: undefined;
   Privacy: undefined;
@@ -19,6 +21,7 @@ export const coreRoutes: RouteTable<CoreParamList> = {
   // Home is entered only at launch and by Quick exit, which must not animate.
   Home: { component: HomeScreen, options: { animation: 'none' } },
   Drawer: { component: DrawerScreen, options: drawerOptions },
+  Language: { component: LanguageScreen },
   Support: { component: SupportScreen },
   Helplines: { component: HelplinesScreen },
   Privacy: { component: PrivacyScreen },

@@ -3,6 +3,8 @@ import type { NavigationContainerRefWithCurrent } from '@react-navigation/native
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
+import { createLanguageStore } from '@/store/languageStore';
+import type { LanguageStore } from '@/store/languageStore';
 import type { Adapters } from '@/types/adapters';
 
 import { createAnonymousSession } from './api/auth';
@@ -23,6 +25,7 @@ export interface AppServices {
   queryClient: QueryClient;
   persistOptions: PersistOptions;
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
+  languageStore: LanguageStore;
   acquireScreenProtection: AcquireScreenProtection;
   clearPublicCache(): Promise<void>;
 }
@@ -44,6 +47,7 @@ export function createAppServices(adapters: Adapters, apiUrl: string): AppServic
     queryClient,
     persistOptions,
     navigationRef: createNavigationContainerRef(),
+    languageStore: createLanguageStore(),
     acquireScreenProtection: createScreenProtection(adapters),
     async clearPublicCache() {
       // The reset is synchronous; its promise waits for refetches, which pause while offline.

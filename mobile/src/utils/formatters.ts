@@ -20,14 +20,6 @@ function formatTime(input: DateInput): string {
   return lightFormat(parseDate(input), 'HH:mm');
 }
 
-// The locale is fixed because Hermes uses the phone's ICU data, which differs between versions.
-function formatNumber(value: number, fractionDigits = 0): string {
-  return value.toLocaleString('en-US', {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
-}
-
 /** Month names come from the translations, since date-fns has no isiZulu or isiXhosa locale. */
 export function createFormatters(t: TFunction) {
   function formatDayAndMonth(date: Date): string {
@@ -68,6 +60,22 @@ export function createFormatters(t: TFunction) {
     return t('dates.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
   }
 
+  /** Replaces the separators in `englishNumber`, such as "1,262.5", with the language's own. */
+  function localizeSeparators(englishNumber: string): string {
+    return englishNumber.replace(/[.,]/g, (separator) =>
+      t(separator === '.' ? 'numbers.decimalSeparator' : 'numbers.groupSeparator'),
+    );
+  }
+
+  function formatNumber(value: number, fractionDigits = 0): string {
+    const options = {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    };
+    // The locale is fixed because Hermes uses the phone's ICU data, which differs between versions.
+    return localizeSeparators(value.toLocaleString('en-US', options));
+  }
+
   return {
     formatDate,
     formatShortDate,
@@ -76,6 +84,7 @@ export function createFormatters(t: TFunction) {
     formatDateTime,
     formatRelativeTime,
     formatNumber,
+    localizeSeparators,
   };
 }
 

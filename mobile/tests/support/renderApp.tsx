@@ -1,8 +1,9 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
 import { App } from '@/App';
+import { i18n } from '@/i18n';
 import * as appServices from '@/services/appServices';
 
 import { isNetworkConnected } from './deviceEvents';
@@ -35,7 +36,7 @@ export async function renderApp({ server, device = createFakeDevice() } = {}) {
   const servicesSpy = jest.spyOn(appServices, 'createAppServices');
   const { unmount } = render(<App adapters={device.adapters} apiUrl={server?.url ?? ''} />);
   const services = servicesSpy.mock.results.at(-1).value;
-  await screen.findByRole('button', { name: 'Open menu' });
+  await waitFor(() => screen.getByRole('button', { name: i18n.t('home:openMenu') }));
 
   return {
     device,

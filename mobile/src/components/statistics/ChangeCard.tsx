@@ -29,11 +29,11 @@ function getTrend(difference: number): keyof typeof TRENDS {
 
 export function ChangeCard({ comparison: { earlier, later }, caption }: ChangeCardProps) {
   const { t } = useTranslation('statistics');
-  const { formatNumber } = useFormatters();
+  const { formatNumber, localizeSeparators } = useFormatters();
   const difference = later.count - earlier.count;
   const trend = getTrend(difference);
   const percentage = formatPercentageChange(earlier.count, later.count);
-  const changeText = percentage ?? t('change.noPriorRecords');
+  const changeText = percentage ? localizeSeparators(percentage) : t('change.noPriorRecords');
   useAnnouncement(`${changeText}, ${caption}`);
 
   return (

@@ -6,6 +6,7 @@ import type { BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Text } from '@/components/common';
+import { useFormatters } from '@/hooks/useFormatters';
 import { fonts, spacing, typography, useTheme } from '@/theme';
 import { formatCompactCount } from '@/utils/statistics/numberFormats';
 import { formatPeriod } from '@/utils/statistics/periods';
@@ -26,6 +27,7 @@ const EARLIER_BAR_OPACITY = 0.55;
 
 export function TimelineChart({ points, earlierYear, laterYear }: TimelineChartProps) {
   const { t } = useTranslation('statistics');
+  const { localizeSeparators } = useFormatters();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
@@ -66,7 +68,7 @@ export function TimelineChart({ points, earlierYear, laterYear }: TimelineChartP
           fontSize={typography.caption.fontSize}
           fill={isCompared ? colors.text : colors.textSecondary}
         >
-          {count === undefined ? '–' : formatCompactCount(count)}
+          {count === undefined ? '–' : localizeSeparators(formatCompactCount(count))}
         </SvgText>
       </G>
     );

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -13,6 +14,7 @@ const MAX_RETRY_DELAY_MS = 5 * 60_000;
 /** Loads the profile and keeps the server and the push gateway consistent with it. */
 export function useProfileSync({ repository, pushRegistration }: ProfileServices): void {
   const { pushGateway, crashReporter } = useAdapters();
+  const { language } = useTranslation().i18n;
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const { profile, loadStatus, failureCount } = useStore(repository.store);
@@ -25,7 +27,8 @@ export function useProfileSync({ repository, pushRegistration }: ProfileServices
       await pushRegistration.refreshRegistration();
     }
     if (isForeground) refreshProfile().catch(crashReporter.reportError);
-  }, [crashReporter, isForeground, isOnline, pushRegistration, repository]);
+    // `language` is a dependency because `refreshRegistration` renames the notification channels.
+  }, [crashReporter, isForeground, isOnline, language, pushRegistration, repository]);
 
   useEffect(() => {
     if (failureCount === 0 || !isOnline || !isForeground) return undefined;

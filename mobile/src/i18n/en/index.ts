@@ -2,6 +2,7 @@ import alerts from './alerts.json';
 import common from './common.json';
 import complaint from './complaint.json';
 import home from './home.json';
+import language from './language.json';
 import passcode from './passcode.json';
 import people from './people.json';
 import privacy from './privacy.json';
@@ -18,6 +19,7 @@ export const en = {
   common,
   complaint,
   home,
+  language,
   passcode,
   people,
   privacy,

@@ -28,6 +28,7 @@ const SECTIONS = [
   {
     id: 'settingsSection',
     items: [
+      { routeName: 'Language', icon: 'translate' },
       { routeName: 'Profile', icon: 'account-outline' },
       { routeName: 'Passcode', icon: 'lock-outline' },
       { routeName: 'Privacy', icon: 'incognito' },
