@@ -2,8 +2,11 @@
 
 use std::collections::BTreeSet;
 
+use axum::body::Body;
+use futures_util::stream;
 use regex::Regex;
 use serde_json::{Value, json};
+use tokio::sync::oneshot;
 use uuid::Uuid;
 
 use self::Access::*;
@@ -103,12 +106,15 @@ const EXPECTED_ACCESS: &[(&str, Access)] = &[
     ("DELETE /staff/sessions/current", AnySession),
 ];
 
-/// Sends random ids and an empty body: access must be decided before either is read.
-async fn call_operation(client: &TestClient, operation: &str) -> TestResponse {
+/// Sends random ids: access must be decided before they or `body` are validated.
+async fn call_operation(client: &TestClient, operation: &str, body: Body) -> TestResponse {
     let (method, template) = operation.split_once(' ').unwrap();
     let parameter = Regex::new(r"\{[a-zA-Z]+\}").unwrap();
     let path = parameter.replace_all(template, Uuid::new_v4().to_string());
-    client.send_json(method, &path, &json!({})).await
+    client
+        .with_header("content-type", "application/json")
+        .send_request(method, &path, body)
+        .await
 }
 
 /// Expects `refusal_code` from exactly the operations for which `is_refused` holds.
@@ -118,7 +124,7 @@ async fn expect_refusals(
     is_refused: impl Fn(&str, Access) -> bool,
 ) {
     for &(operation, access) in EXPECTED_ACCESS {
-        let response = call_operation(client, operation).await;
+        let response = call_operation(client, operation, "{}".into()).await;
         let code = matches!(response.status, 401 | 403 | 405 | 500..)
             .then(|| response.expect_json(response.status)["code"].take());
         let expected_code = is_refused(operation, access).then(|| json!(refusal_code));
@@ -208,4 +214,27 @@ async fn every_write_from_another_origin_is_refused() {
         !operation.starts_with("GET")
     })
     .await;
+}
+
+#[tokio::test]
+async fn the_session_is_checked_only_after_the_body_has_arrived() {
+    // An upload takes effect only through a later request.
+    const UPLOADS: [&str; 2] = ["POST /staff/images", "POST /staff/imports"];
+    let app = TestApp::start().await;
+    let operations = EXPECTED_ACCESS
+        .iter()
+        .map(|&(operation, _)| operation)
+        .filter(|operation| !operation.starts_with("GET") && !UPLOADS.contains(operation));
+
+    for operation in operations {
+        let (sender, mut receiver) = oneshot::channel();
+        let body = Body::from_stream(stream::once(async move {
+            sender.send(()).unwrap();
+            serde_json::to_vec(&json!({}))
+        }));
+
+        call_operation(&app.create_client(), operation, body).await;
+
+        assert!(receiver.try_recv().is_ok(), "{operation}");
+    }
 }
