@@ -83,7 +83,7 @@ impl PublicCache {
     }
 
     /// Responds with the JSON cached under `resource`. `load` is awaited only on a miss.
-    pub async fn respond<T: Serialize + Send + 'static>(
+    pub async fn serve_json<T: Serialize + Send + 'static>(
         &self,
         headers: &HeaderMap,
         resource: impl Into<String>,
@@ -93,11 +93,11 @@ impl PublicCache {
             value,
             expires_at: None,
         });
-        self.respond_until_expiry(headers, resource, load).await
+        self.serve_expiring_json(headers, resource, load).await
     }
 
-    /// Like `respond`, for a value that also changes without a write, at its `expires_at`.
-    pub async fn respond_until_expiry<T: Serialize + Send + 'static>(
+    /// Like `serve_json`, for a value that also changes without a write, at its `expires_at`.
+    pub async fn serve_expiring_json<T: Serialize + Send + 'static>(
         &self,
         headers: &HeaderMap,
         resource: impl Into<String>,
@@ -120,7 +120,7 @@ impl PublicCache {
     }
 
     /// Commits a write to public data, which every later response then includes.
-    pub async fn commit(&self, transaction: DatabaseTransaction) -> Result<(), DbErr> {
+    pub async fn commit_write(&self, transaction: DatabaseTransaction) -> Result<(), DbErr> {
         increment_public_revision(&transaction).await?;
         let revision = get_public_revision(&transaction).await?;
         transaction.commit().await?;

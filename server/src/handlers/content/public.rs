@@ -35,7 +35,7 @@ pub async fn list_people(
     let page =
         people::list_people::<PersonOfInterest>(&state.database.reader, Scope::Public, &query);
     let key = format!("people {query:?}");
-    state.public_cache.respond(&headers, key, page).await
+    state.public_cache.serve_json(&headers, key, page).await
 }
 
 /// List the ids of all active people, so that the app can purge the others from its caches
@@ -55,7 +55,7 @@ pub async fn list_active_person_ids(
     let ids = people::list_active_ids(&state.database.reader);
     state
         .public_cache
-        .respond(&headers, "person ids", ids)
+        .serve_json(&headers, "person ids", ids)
         .await
 }
 
@@ -79,7 +79,7 @@ pub async fn get_person(
 ) -> ApiResult<Response> {
     let person = people::get_person::<PersonOfInterest>(&state.database.reader, Scope::Public, id);
     let key = format!("person {id}");
-    state.public_cache.respond(&headers, key, person).await
+    state.public_cache.serve_json(&headers, key, person).await
 }
 
 /// List the visible alerts and pages, newest first
@@ -102,7 +102,7 @@ pub async fn list_alerts(
     let key = format!("alerts {query:?}");
     state
         .public_cache
-        .respond_until_expiry(&headers, key, page)
+        .serve_expiring_json(&headers, key, page)
         .await
 }
 
@@ -128,7 +128,7 @@ pub async fn get_alert(
     let key = format!("alert {id}");
     state
         .public_cache
-        .respond_until_expiry(&headers, key, alert)
+        .serve_expiring_json(&headers, key, alert)
         .await
 }
 
@@ -149,6 +149,6 @@ pub async fn list_social_channels(
     let channels = social::list_channels(&state.database.reader);
     state
         .public_cache
-        .respond(&headers, "social", channels)
+        .serve_json(&headers, "social", channels)
         .await
 }

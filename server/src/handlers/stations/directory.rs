@@ -29,7 +29,7 @@ pub async fn list_stations(
 ) -> ApiResult<Response> {
     let stations = directory::list_stations(&state.database.reader, &filter);
     let key = format!("stations {filter:?}");
-    state.public_cache.respond(&headers, key, stations).await
+    state.public_cache.serve_json(&headers, key, stations).await
 }
 
 /// List the stations that a complaint can name
@@ -49,6 +49,6 @@ pub async fn list_complaint_stations(
     let stations = directory::list_complaint_stations(&state.database.reader);
     state
         .public_cache
-        .respond(&headers, "complaint stations", stations)
+        .serve_json(&headers, "complaint stations", stations)
         .await
 }

@@ -32,7 +32,7 @@ pub async fn get_stat_series(
     let counts = series::load_series(&state.database.reader, &filter);
     state
         .public_cache
-        .respond(&headers, format!("stats {filter:?}"), counts)
+        .serve_json(&headers, format!("stats {filter:?}"), counts)
         .await
 }
 
@@ -55,7 +55,7 @@ pub async fn list_stat_regions(
     let regions = series::list_regions(&state.database.reader, filter.region_level);
     state
         .public_cache
-        .respond(&headers, format!("stats {filter:?}"), regions)
+        .serve_json(&headers, format!("stats {filter:?}"), regions)
         .await
 }
 
@@ -78,6 +78,6 @@ pub async fn list_stat_categories(
     let categories = series::list_categories(&state.database.reader, &filter);
     state
         .public_cache
-        .respond(&headers, format!("stats {filter:?}"), categories)
+        .serve_json(&headers, format!("stats {filter:?}"), categories)
         .await
 }

@@ -155,7 +155,7 @@ async fn commit_alert(
         record_change(&transaction, staff_id, AuditAction::NotificationSent, alert).await?;
     }
     let response = get_staff_alert(&transaction, alert.id).await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     state.push.job_signal.notify_one();
     Ok(response)
 }

@@ -121,7 +121,7 @@ async fn commit_person(
     id: Uuid,
 ) -> ApiResult<StaffPerson> {
     let response = get_person(&transaction, Scope::Staff, id).await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     Ok(response)
 }
 

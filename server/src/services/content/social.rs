@@ -66,7 +66,7 @@ pub async fn create_channel(
         &channel,
     )
     .await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     Ok(channel.into())
 }
 
@@ -94,7 +94,7 @@ pub async fn update_channel(
         &channel,
     )
     .await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     Ok(channel.into())
 }
 
@@ -109,7 +109,7 @@ pub async fn delete_channel(state: &AppState, staff_id: Uuid, id: Uuid) -> ApiRe
         &channel,
     )
     .await?;
-    Ok(state.public_cache.commit(transaction).await?)
+    Ok(state.public_cache.commit_write(transaction).await?)
 }
 
 pub async fn reorder_channels(state: &AppState, staff_id: Uuid, ids: &[Uuid]) -> ApiResult<()> {
@@ -135,7 +135,7 @@ pub async fn reorder_channels(state: &AppState, staff_id: Uuid, ids: &[Uuid]) ->
         .with_target("Social channels")
         .with_detail("order");
     record_audit_entry(&transaction, event).await?;
-    Ok(state.public_cache.commit(transaction).await?)
+    Ok(state.public_cache.commit_write(transaction).await?)
 }
 
 async fn load_channels(connection: &impl ConnectionTrait) -> Result<Vec<Model>, DbErr> {

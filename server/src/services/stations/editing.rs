@@ -149,7 +149,7 @@ async fn commit_change(
             .with_detail("station"),
     )
     .await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     Ok(station.into())
 }
 

@@ -126,7 +126,7 @@ pub async fn delete_count(state: &AppState, staff_id: Uuid, id: &str) -> ApiResu
         .with_target(dataset.describe_count(key))
         .with_detail("count");
     record_audit_entry(&transaction, event).await?;
-    Ok(state.public_cache.commit(transaction).await?)
+    Ok(state.public_cache.commit_write(transaction).await?)
 }
 
 fn create_dataset(

@@ -107,7 +107,7 @@ impl<'a> RevisionWriter<'a> {
         revision.is_committed = Set(true);
         revision.update(&transaction).await?;
         record_audit_entry(&transaction, audit_event).await?;
-        self.state.public_cache.commit(transaction).await?;
+        self.state.public_cache.commit_write(transaction).await?;
 
         // The revision is committed, so a failure here is not the caller's; the next writer retries.
         if let Err(error) = self

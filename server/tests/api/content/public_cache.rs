@@ -19,7 +19,7 @@ async fn read_cached_number(app: &TestApp, load: impl Future<Output = usize>) ->
     let response = app
         .state
         .public_cache
-        .respond(&HeaderMap::new(), "number", load)
+        .serve_json(&HeaderMap::new(), "number", load)
         .await
         .unwrap();
     serde_json::from_slice(&to_bytes(response.into_body(), usize::MAX).await.unwrap()).unwrap()
@@ -131,7 +131,11 @@ async fn a_value_loaded_during_a_write_is_not_served_after_it() {
     let app = TestApp::start().await;
     let load_during_write = async {
         let transaction = app.state.database.begin_write().await.unwrap();
-        app.state.public_cache.commit(transaction).await.unwrap();
+        app.state
+            .public_cache
+            .commit_write(transaction)
+            .await
+            .unwrap();
         1
     };
     read_cached_number(&app, load_during_write).await;

@@ -88,7 +88,7 @@ pub async fn import_stations(
         request.create_audit_event("stations", &report),
     )
     .await?;
-    state.public_cache.commit(transaction).await?;
+    state.public_cache.commit_write(transaction).await?;
     Ok(ImportReport {
         is_imported: true,
         ..report
