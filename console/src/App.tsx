@@ -27,7 +27,7 @@ export function App() {
         {/* Without transitions, a keyboard shortcut always acts on the record that the URL names. */}
         <RouterProvider router={router} useTransitions={false} />
       </QueryClientProvider>
-      <Notifications position="top-center" limit={3} />
+      <Notifications position="bottom-left" limit={3} containerWidth={340} />
     </MantineProvider>
   );
 }
