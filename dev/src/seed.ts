@@ -11,14 +11,33 @@ import { SAMPLE_PEOPLE } from './sampleData/people';
 import { SAMPLE_STATIONS_CSV } from './sampleData/stations';
 import { SAMPLE_STATISTICS_CSV } from './sampleData/statistics';
 import { SAMPLE_COMPLAINTS, SAMPLE_TIP_OFFS } from './sampleData/submissions';
-import { TEST_LOGINS } from './testLogins';
+import { TEST_LOGINS, type TestRole } from './testLogins';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+const STAFF_NAMES: Record<TestRole, string> = {
+  admin: 'Ayanda Nkosi',
+  operator: 'Lerato Molefe',
+  investigator: 'Imraan Adams',
+  publisher: 'Priya Naidoo',
+};
 
 /** Loads the sample data as an operator would: through the command line and the API. */
 export async function seedDatabase(backend: Backend) {
   for (const [role, { email, password }] of Object.entries(TEST_LOGINS)) {
-    backend.runCommand(['staff', 'create', '--email', email, '--role', role], password);
+    backend.runCommand(
+      [
+        'staff',
+        'create',
+        '--email',
+        email,
+        '--role',
+        role,
+        '--name',
+        STAFF_NAMES[role as TestRole],
+      ],
+      password,
+    );
   }
   importCsv(backend, 'stations', SAMPLE_STATIONS_CSV);
   importCsv(backend, 'stats', SAMPLE_STATISTICS_CSV, [

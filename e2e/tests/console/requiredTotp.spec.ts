@@ -1,42 +1,17 @@
-import { startBackend } from '@qapha/dev';
+import { TEST_LOGINS } from '@qapha/dev';
 
-import { findFreePort } from '../../../dev/src/httpService';
 import { expectAccessible } from './support/accessibility';
-import {
-  createStaffMember,
-  enrolTotp,
-  expectSignedIn,
-  NEW_PASSWORD,
-  submitPasswordChange,
-  submitSignIn,
-} from './support/accounts';
-import { expect, test as base } from './support/fixtures';
+import { enrolTotp, expectSignedIn, submitSignIn } from './support/accounts';
+import { expect, test } from './support/fixtures';
 
-const test = base.extend({
-  // The test logins have no TOTP, so a second server on the same database requires it.
-  totpRequiredUrl: async ({ backend }, provide) => {
-    const server = await startBackend({
-      dataDirectory: backend.dataDirectory,
-      host: '127.0.0.1',
-      port: await findFreePort(),
-      environment: { STAFF_TOTP_REQUIRED: 'true' },
-    });
-    await provide(`${server.url}/console/`);
-    await server.stop();
-  },
-});
+test.use({ serverEnvironment: { STAFF_TOTP_REQUIRED: 'true' } });
 
 test('the first sign-in requires enrolment by QR code before any page opens', async ({
-  backend,
   openConsole,
-  totpRequiredUrl,
 }) => {
-  const member = await createStaffMember(backend, 'operator');
   const page = await openConsole();
-  await page.goto(totpRequiredUrl);
 
-  await submitSignIn(page, member);
-  await submitPasswordChange(page, member.password, NEW_PASSWORD);
+  await submitSignIn(page, TEST_LOGINS.operator);
 
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
   await expect(page.getByRole('navigation')).toBeHidden();

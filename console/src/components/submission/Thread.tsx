@@ -20,10 +20,10 @@ const ENTRY_LABELS: Record<ThreadEntry['kind'], string> = {
 };
 
 interface ThreadProps extends SubmissionProps {
-  className: string;
+  className?: string;
 }
 
-export function Thread({ submission, className }: ThreadProps) {
+export function Thread({ submission, className = '' }: ThreadProps) {
   const { id, kind, thread } = submission;
   const scrollArea = useRef<HTMLDivElement>(null);
 
