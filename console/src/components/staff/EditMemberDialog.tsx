@@ -16,9 +16,10 @@ export function EditMemberDialog({ member, onClose }: MemberDialogProps) {
     validate: { name: validateMemberName },
   });
 
-  const handleSubmit = form.onSubmit((values) =>
+  // Unedited fields are not sent, because another admin may have changed them.
+  const handleSubmit = form.onSubmit(({ name, role }) =>
     changeMember.mutate(
-      { ...values, isDisabled: member.isDisabled },
+      { ...(form.isDirty('name') && { name }), ...(form.isDirty('role') && { role }) },
       { onSuccess: onClose, onError: (error) => form.setErrors(getFieldErrors(error)) },
     ),
   );

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import type { MemberDialogProps } from './props';
 
 export function MemberAccessDialog({ member, onClose }: MemberDialogProps) {
-  const { id, name, role } = member;
+  const { id, name } = member;
   const changeMember = useChangeStaffMember(id);
   const [isDisabling] = useState(!member.isDisabled);
   const verb = isDisabling ? 'Disable' : 'Enable';
@@ -18,9 +18,7 @@ export function MemberAccessDialog({ member, onClose }: MemberDialogProps) {
       confirmLabel={verb}
       isDestructive={isDisabling}
       mutation={changeMember}
-      onConfirm={() =>
-        changeMember.mutate({ name, role, isDisabled: isDisabling }, { onSuccess: onClose })
-      }
+      onConfirm={() => changeMember.mutate({ isDisabled: isDisabling }, { onSuccess: onClose })}
       onClose={onClose}
     >
       <Text>

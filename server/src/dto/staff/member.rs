@@ -50,13 +50,14 @@ pub struct NewStaffMember {
     pub role: StaffRole,
 }
 
+/// An absent field keeps its value, so that one admin does not undo another's change to it.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StaffMemberChange {
     #[schema(min_length = 1, max_length = 100)]
-    pub name: String,
-    pub role: StaffRole,
-    pub is_disabled: bool,
+    pub name: Option<String>,
+    pub role: Option<StaffRole>,
+    pub is_disabled: Option<bool>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -111,15 +111,17 @@ pub async fn change_member(
     input: StaffMemberChange,
 ) -> ApiResult<staff_member::Model> {
     let mut validator = Validator::default();
-    let name = validator.check_text("name", &input.name, 1..=MAX_NAME_LENGTH);
+    let name = input
+        .name
+        .map(|name| validator.check_text("name", &name, 1..=MAX_NAME_LENGTH));
     validator.finish()?;
 
     let transaction = database.begin_write().await?;
     let previous = load_member(&transaction, id).await?;
     let mut changes = previous.clone().into_active_model();
-    changes.name = Set(name);
-    changes.role = Set(input.role);
-    changes.is_disabled = Set(input.is_disabled);
+    changes.name = Set(name.unwrap_or_else(|| previous.name.clone()));
+    changes.role = Set(input.role.unwrap_or(previous.role));
+    changes.is_disabled = Set(input.is_disabled.unwrap_or(previous.is_disabled));
     let member = changes.update(&transaction).await?;
     ensure_admin_remains(&transaction).await?;
     if member.is_disabled {

@@ -84,6 +84,22 @@ async fn a_disabled_member_loses_access_at_once() {
 }
 
 #[tokio::test]
+async fn renaming_a_member_keeps_their_role_and_access() {
+    let (_app, admin, _, member) = start_with_operator().await;
+    let earlier_change = json!({"role": "publisher", "isDisabled": true});
+    admin.change_member(&member, earlier_change).await;
+
+    let response = admin
+        .change_member(&member, json!({"name": "Zanele"}))
+        .await;
+
+    let renamed_member = response.expect_json(200);
+    assert_eq!(renamed_member["name"], "Zanele");
+    assert_eq!(renamed_member["role"], "publisher");
+    assert_eq!(renamed_member["isDisabled"], true);
+}
+
+#[tokio::test]
 async fn enabling_a_member_restores_no_earlier_session() {
     let (app, admin, operator, member) = start_with_operator().await;
     admin

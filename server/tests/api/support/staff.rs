@@ -5,7 +5,7 @@ use qapha_server::{dto::staff::NewStaffMember, services::staff::members::create_
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestClient, TestResponse, submissions::merge_json};
+use super::{TestApp, TestClient, TestResponse};
 
 pub const STAFF_PASSWORD: &str = "correct horse battery staple";
 
@@ -54,11 +54,10 @@ impl TestClient {
         self.get("/staff/sessions/current").await.expect_json(200)
     }
 
-    /// `member` is a session or a staff member; `overrides` are the fields to change.
-    pub async fn change_member(&self, member: &Value, overrides: Value) -> TestResponse {
+    /// `member` is a session or a staff member.
+    pub async fn change_member(&self, member: &Value, fields: Value) -> TestResponse {
         let path = format!("/staff/members/{}", member["id"].as_str().unwrap());
-        let current = json!({"name": member["name"], "role": member["role"], "isDisabled": false});
-        self.put(&path, &merge_json(current, overrides)).await
+        self.put(&path, &fields).await
     }
 
     /// Returns the temporary password.
