@@ -26,7 +26,16 @@ impl MigrationTrait for Migration {
             .table("photo")
             .col("submission_key")
             .take();
-        manager.create_index(photo_index).await
+        manager.create_index(photo_index).await?;
+        // Finds the replies of a thread without reading the citizen's updates between them.
+        let reply_index = Index::create()
+            .name("reply_by_submission")
+            .table("submission_message")
+            .col("submission_key")
+            .col("position")
+            .and_where(Expr::col("author").eq("staff"))
+            .take();
+        manager.create_index(reply_index).await
     }
 }
 

@@ -21,6 +21,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(inbox::close_spam))
         .routes(routes!(inbox::enter_phone_tip_off))
         .routes(routes!(detail::get_staff_submission))
+        .routes(routes!(detail::get_thread_page))
         .routes(routes!(detail::reveal_reporter))
         .routes(routes!(detail::get_submission_photo))
         .routes(routes!(detail::get_referral_sheet))

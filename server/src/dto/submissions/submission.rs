@@ -31,7 +31,12 @@ pub struct SubmissionBase {
     /// Oldest first.
     status_events: Vec<StatusEvent>,
     /// In the order in which they were sent, which `createdAt` does not give for a complaint.
+    /// Holds the newest 1,000 messages and every earlier reply.
     messages: Vec<SubmissionMessage>,
+    /// The number of the citizen's own oldest updates that `messages` omits; absent if none.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    omitted_update_count: Option<usize>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -81,11 +86,13 @@ pub struct Complaint {
 }
 
 impl Submission {
-    /// Returns `None` if `row` lacks a column that its kind requires.
+    /// Returns `None` if `row` lacks a column that its kind requires. `message_count` is the length
+    /// of the whole thread.
     pub fn new(
         row: submission::Model,
         status_events: Vec<StatusEvent>,
         messages: Vec<SubmissionMessage>,
+        message_count: usize,
     ) -> Option<Self> {
         let base = SubmissionBase {
             id: row.id,
@@ -95,6 +102,7 @@ impl Submission {
             created_at: row.created_at,
             updated_at: row.updated_at,
             status_events,
+            omitted_update_count: Some(message_count - messages.len()).filter(|&count| count > 0),
             messages,
         };
         Some(match row.kind {

@@ -1,8 +1,8 @@
 //! A submission as staff see it. Only `ReporterDetails` holds the reporter's name or contact.
 
 use chrono::{DateTime, NaiveDate, Utc};
-use serde::Serialize;
-use utoipa::ToSchema;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::Referral;
@@ -38,7 +38,10 @@ pub struct StaffSubmission {
     pub has_reporter_details: bool,
     pub photo_ids: Vec<Uuid>,
     /// Oldest first, which `createdAt` does not give for a complaint.
+    /// Holds the newest 1,000 messages and the notes among them.
     pub thread: Vec<ThreadEntry>,
+    /// The number of messages before `thread`, which `GET /staff/submissions/{id}/thread` returns.
+    pub earlier_message_count: i64,
     pub status_events: Vec<StatusEvent>,
     pub referrals: Vec<Referral>,
     pub duplicates: Vec<SubmissionLink>,
@@ -111,6 +114,21 @@ pub struct ThreadEntry {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub photo_id: Option<Uuid>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ThreadQuery {
+    /// The `earlierMessageCount` of the submission or of a later page.
+    pub before: u32,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ThreadPage {
+    /// Up to 1,000 messages and the notes among them, oldest first.
+    pub items: Vec<ThreadEntry>,
+    pub earlier_message_count: i64,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -13,7 +13,7 @@ pub use self::{
     },
     detail::{
         LinkedPerson, ReporterDetails, StaffSubmission, SubmissionLink, ThreadEntry,
-        ThreadEntryKind,
+        ThreadEntryKind, ThreadPage, ThreadQuery,
     },
     inbox::{InboxItem, InboxQuery, InboxSummary, InboxView, ViewCounts},
     overview::{

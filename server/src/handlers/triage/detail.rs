@@ -4,10 +4,10 @@ use axum::{extract::State, http::header::CONTENT_TYPE, response::IntoResponse};
 use uuid::Uuid;
 
 use crate::{
-    dto::triage::{ReferralSheet, ReporterDetails, StaffSubmission},
+    dto::triage::{ReferralSheet, ReporterDetails, StaffSubmission, ThreadPage, ThreadQuery},
     error::ApiResult,
     http::{
-        extract::{Json, Path},
+        extract::{Json, Path, Query},
         staff_auth::Triager,
     },
     services::triage::detail,
@@ -29,6 +29,26 @@ pub async fn get_staff_submission(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<StaffSubmission>> {
     detail::read_submission(&state.database, &staff, id)
+        .await
+        .map(Json)
+}
+
+/// Read earlier entries of a long thread
+#[utoipa::path(
+    get,
+    path = "/staff/submissions/{id}/thread",
+    tag = "triage",
+    security(("staffSession" = [])),
+    params(("id" = Uuid, Path), ThreadQuery),
+    responses((status = OK, description = "One page of the thread", body = ThreadPage))
+)]
+pub async fn get_thread_page(
+    State(state): State<AppState>,
+    Triager(staff): Triager,
+    Path(id): Path<Uuid>,
+    Query(query): Query<ThreadQuery>,
+) -> ApiResult<Json<ThreadPage>> {
+    detail::read_thread_page(&state.database, &staff, id, query)
         .await
         .map(Json)
 }

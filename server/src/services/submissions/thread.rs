@@ -11,10 +11,8 @@ use crate::entities::submissions::{MessageAuthor, SubmissionStatus, message, sta
 
 pub const MAX_MESSAGE_LENGTH: usize = 1000;
 
-pub struct Thread {
-    pub status_events: Vec<status_event::Model>,
-    pub messages: Vec<message::Model>,
-}
+/// The number of messages that one read returns, since a thread has no maximum length.
+pub const THREAD_PAGE_SIZE: u32 = 1000;
 
 pub struct MessageContent {
     pub id: Uuid,
@@ -25,24 +23,24 @@ pub struct MessageContent {
     pub created_at: DateTime<Utc>,
 }
 
-pub async fn load_thread(
+pub async fn list_status_events(
     connection: &impl ConnectionTrait,
     submission_key: i64,
-) -> Result<Thread, DbErr> {
-    let status_events = status_event::Entity::find()
+) -> Result<Vec<status_event::Model>, DbErr> {
+    status_event::Entity::find()
         .filter(status_event::Column::SubmissionKey.eq(submission_key))
         .order_by_asc(status_event::Column::Position)
         .all(connection)
-        .await?;
-    let messages = message::Entity::find()
-        .filter(message::Column::SubmissionKey.eq(submission_key))
-        .order_by_asc(message::Column::Position)
-        .all(connection)
-        .await?;
-    Ok(Thread {
-        status_events,
-        messages,
-    })
+        .await
+}
+
+/// Positions are consecutive from 0, so this is one index lookup for a thread of any length.
+pub async fn count_messages(
+    connection: &impl ConnectionTrait,
+    submission_key: i64,
+) -> Result<i64, DbErr> {
+    let columns = (message::Column::SubmissionKey, message::Column::Position);
+    find_next_position::<message::Entity>(connection, columns, submission_key).await
 }
 
 /// Does not change the submission's own row.
@@ -51,11 +49,9 @@ pub async fn append_message(
     submission_key: i64,
     content: MessageContent,
 ) -> Result<message::Model, DbErr> {
-    let columns = (message::Column::SubmissionKey, message::Column::Position);
     let message = message::Model {
         submission_key,
-        position: find_next_position::<message::Entity>(transaction, columns, submission_key)
-            .await?,
+        position: count_messages(transaction, submission_key).await?,
         id: content.id,
         author: match content.staff_id {
             Some(_) => MessageAuthor::Staff,

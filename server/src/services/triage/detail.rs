@@ -9,13 +9,13 @@ use super::{
     assignment::list_assignable,
     duplicates::{find_original, list_duplicates},
     referrals::list_referrals,
-    thread::load_thread_entries,
+    thread::load_thread_page,
 };
 use crate::{
     database::Database,
     dto::{
         submissions::StatusEvent,
-        triage::{ReferralSheet, ReporterDetails, StaffSubmission},
+        triage::{ReferralSheet, ReporterDetails, StaffSubmission, ThreadPage, ThreadQuery},
     },
     entities::{
         content::person,
@@ -29,7 +29,7 @@ use crate::{
             audit::{AuditAction, AuditEvent, record_audit_entry},
             names::StaffNames,
         },
-        submissions::{media::read_photo_content, thread::load_thread},
+        submissions::{media::read_photo_content, thread::list_status_events},
     },
 };
 
@@ -53,8 +53,9 @@ async fn describe_submission(
     row: submission::Model,
 ) -> Result<StaffSubmission, DbErr> {
     let names = StaffNames::load(snapshot).await?;
-    let thread = load_thread(snapshot, row.key).await?;
-    let status_events = thread.status_events.into_iter().map(|event| StatusEvent {
+    let thread = load_thread_page(snapshot, row.key, i64::MAX, &names).await?;
+    let status_events = list_status_events(snapshot, row.key).await?;
+    let status_events = status_events.into_iter().map(|event| StatusEvent {
         status: event.status,
         created_at: event.created_at,
     });
@@ -64,7 +65,8 @@ async fn describe_submission(
     };
     Ok(StaffSubmission {
         status_events: status_events.collect(),
-        thread: load_thread_entries(snapshot, row.key, thread.messages, &names).await?,
+        thread: thread.items,
+        earlier_message_count: thread.earlier_message_count,
         referrals: list_referrals(snapshot, row.key, &names).await?,
         duplicates: list_duplicates(snapshot, row.id).await?,
         duplicate_of: find_original(snapshot, &row).await?.map(Into::into),
@@ -96,6 +98,19 @@ async fn describe_submission(
         r#type: row.complaint_type,
         incident_date: row.incident_date,
     })
+}
+
+pub async fn read_thread_page(
+    database: &Database,
+    staff: &staff_member::Model,
+    id: Uuid,
+    ThreadQuery { before }: ThreadQuery,
+) -> ApiResult<ThreadPage> {
+    let row = load_readable(&database.reader, staff.role, id).await?;
+    let action = AuditAction::SubmissionViewed;
+    record_access(database, staff.id, action, &row.reference, None).await?;
+    let names = StaffNames::load(&database.reader).await?;
+    Ok(load_thread_page(&database.reader, row.key, before.into(), &names).await?)
 }
 
 pub async fn reveal_reporter(

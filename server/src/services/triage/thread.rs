@@ -2,7 +2,7 @@
 
 use sea_orm::{
     ActiveModelTrait, ActiveValue::Set, ColumnTrait, ConnectionTrait, DbErr, EntityTrait,
-    PaginatorTrait, QueryFilter, QueryOrder, sea_query::Expr,
+    QueryFilter, QueryOrder, QuerySelect, sea_query::Expr,
 };
 use uuid::Uuid;
 
@@ -10,7 +10,7 @@ use super::{access::load_readable, edit::Edit};
 use crate::{
     calendar::get_current_time,
     database::Database,
-    dto::triage::{NewNote, NewReply, ReadMarker, ThreadEntry, ThreadEntryKind},
+    dto::triage::{NewNote, NewReply, ReadMarker, ThreadEntry, ThreadEntryKind, ThreadPage},
     entities::{
         staff::{AuditAction, staff_member},
         submissions::{MessageAuthor, message, submission},
@@ -20,7 +20,9 @@ use crate::{
     services::{
         conflicts::check_replay,
         staff::names::StaffNames,
-        submissions::thread::{MAX_MESSAGE_LENGTH, MessageContent, append_message},
+        submissions::thread::{
+            MAX_MESSAGE_LENGTH, MessageContent, THREAD_PAGE_SIZE, append_message, count_messages,
+        },
     },
     validation::Validator,
 };
@@ -82,16 +84,12 @@ pub async fn add_note(
     if let Some(note) = stored_note.one(&transaction).await? {
         return check_replay(note.body == body);
     }
-    let message_count = message::Entity::find()
-        .filter(message::Column::SubmissionKey.eq(key))
-        .count(&transaction)
-        .await?;
     let note = internal_note::ActiveModel {
         submission_key: Set(key),
         id: Set(input.id),
         staff_id: Set(staff.id),
         created_at: Set(get_current_time()),
-        preceding_message_count: Set(message_count.cast_signed()),
+        preceding_message_count: Set(count_messages(&transaction, key).await?),
         body: Set(body),
     };
     note.insert(&transaction).await?;
@@ -120,22 +118,32 @@ pub async fn mark_read(
     Ok(())
 }
 
-/// Merges the submission's notes into `messages`, oldest first.
-pub(super) async fn load_thread_entries(
+/// Returns the newest messages whose position is below `end_position`, with the notes among them.
+pub(super) async fn load_thread_page(
     connection: &impl ConnectionTrait,
     submission_key: i64,
-    messages: Vec<message::Model>,
+    end_position: i64,
     names: &StaffNames,
-) -> Result<Vec<ThreadEntry>, DbErr> {
+) -> Result<ThreadPage, DbErr> {
+    let messages = message::Entity::find()
+        .filter(message::Column::SubmissionKey.eq(submission_key))
+        .filter(message::Column::Position.lt(end_position))
+        .order_by_desc(message::Column::Position)
+        .limit(u64::from(THREAD_PAGE_SIZE))
+        .all(connection)
+        .await?;
+    let start_position = messages.last().map_or(0, |message| message.position);
     let mut notes = internal_note::Entity::find()
         .filter(internal_note::Column::SubmissionKey.eq(submission_key))
+        .filter(internal_note::Column::PrecedingMessageCount.gte(start_position))
+        .filter(internal_note::Column::PrecedingMessageCount.lt(end_position))
         .order_by_asc(internal_note::Column::CreatedAt)
         .all(connection)
         .await?
         .into_iter()
         .peekable();
     let mut entries = Vec::new();
-    for message in messages {
+    for message in messages.into_iter().rev() {
         while let Some(note) =
             notes.next_if(|note| note.preceding_message_count <= message.position)
         {
@@ -144,7 +152,10 @@ pub(super) async fn load_thread_entries(
         entries.push(describe_message(message, names));
     }
     entries.extend(notes.map(|note| describe_note(note, names)));
-    Ok(entries)
+    Ok(ThreadPage {
+        items: entries,
+        earlier_message_count: start_position,
+    })
 }
 
 fn describe_message(message: message::Model, names: &StaffNames) -> ThreadEntry {

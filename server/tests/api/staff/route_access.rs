@@ -51,6 +51,7 @@ const EXPECTED_ACCESS: &[(&str, Access)] = &[
     ("GET /staff/inbox", TRIAGE),
     ("GET /staff/submissions", TRIAGE),
     ("GET /staff/submissions/{id}", TRIAGE),
+    ("GET /staff/submissions/{id}/thread", TRIAGE),
     ("GET /staff/submissions/{id}/photos/{photoId}", TRIAGE),
     ("POST /staff/submissions/{id}/reveal", TRIAGE),
     ("PUT /staff/submissions/{id}/status", TRIAGE),

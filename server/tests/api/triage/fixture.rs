@@ -52,6 +52,19 @@ impl Fixture {
             .expect_status(201);
     }
 
+    /// Appends `count` updates to the only submission, faster than `send_update` would.
+    pub async fn insert_updates(&self, count: usize) {
+        let insertion = format!(
+            "WITH RECURSIVE series(n) AS (
+                SELECT count(*) FROM submission_message
+                UNION ALL SELECT n + 1 FROM series LIMIT {count})
+            INSERT INTO submission_message (submission_key, position, created_at, id, author, body)
+            SELECT key, n, created_at, randomblob(16), 'citizen', 'Update ' || n
+            FROM series, submission"
+        );
+        self.app.execute_sql(&insertion).await;
+    }
+
     pub async fn set_time(&self, record: &Value, column: submission::Column, time: DateTime<Utc>) {
         submission::Entity::update_many()
             .col_expr(column, Expr::value(time))

@@ -4,6 +4,7 @@ mod duplicates;
 mod fixture;
 mod inbox;
 mod list_audit;
+mod long_threads;
 mod overview;
 mod phone;
 mod referrals;

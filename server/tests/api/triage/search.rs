@@ -122,11 +122,7 @@ async fn a_complaint_is_found_by_its_text_but_not_by_its_masked_reporter() {
 #[tokio::test]
 async fn only_the_first_1000_messages_of_a_thread_are_indexed() {
     let (fixture, tip_off) = Fixture::start_with_tip_off().await;
-    let insertion = "
-        WITH RECURSIVE series(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM series LIMIT 999)
-        INSERT INTO submission_message (submission_key, position, created_at, id, author, body)
-        SELECT key, n, created_at, randomblob(16), 'citizen', 'filler' FROM series, submission";
-    fixture.app.execute_sql(insertion).await;
+    fixture.insert_updates(999).await;
 
     fixture.send_update(&tip_off, "bakkie").await;
     fixture.send_update(&tip_off, "tavern").await;
