@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { resolveApiUrl } from '@/config/apiUrl';
@@ -71,6 +71,15 @@ describe('the resolved Expo configuration', () => {
 });
 
 describe('the API address', () => {
+  test.each(['', 'http://api.example.org'])('a release is not bundled with %j', (apiUrl) => {
+    const { stderr } = spawnSync(process.execPath, [require.resolve('../../metro.config.js')], {
+      env: { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl },
+      encoding: 'utf8',
+    });
+
+    expect(stderr).toContain('Error: EXPO_PUBLIC_API_URL must use https');
+  });
+
   test('a release build refuses http', () => {
     expect(() => resolveApiUrl('http://api.example.org', false)).toThrow('must use https');
   });
