@@ -6,6 +6,7 @@ import type { AxiosInstance } from 'axios';
 import { createLanguageStore } from '@/store/languageStore';
 import type { LanguageStore } from '@/store/languageStore';
 import type { Adapters } from '@/types/adapters';
+import { clearImageCache } from '@/utils/imageCache';
 
 import { createAnonymousSession } from './api/auth';
 import { createDeviceSession } from './api/deviceSession';
@@ -31,7 +32,7 @@ export interface AppServices {
 }
 
 export function createAppServices(adapters: Adapters, apiUrl: string): AppServices {
-  const http = createHttpClient(apiUrl, () => deviceSession.getToken());
+  const http = createHttpClient(apiUrl, () => deviceSession.getListToken());
   const deviceSession: DeviceSession = createDeviceSession(
     adapters.secureStorage,
     async () => (await createAnonymousSession(http)).token,
@@ -53,6 +54,7 @@ export function createAppServices(adapters: Adapters, apiUrl: string): AppServic
       // The reset is synchronous; its promise waits for refetches, which pause while offline.
       void queryClient.resetQueries({ predicate: isPersistedQuery });
       await persistOptions.persister.removeClient();
+      await clearImageCache();
     },
   };
 }

@@ -2,14 +2,16 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { AxiosError } from 'axios';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { convertAxiosError } from '@/services/api/ApiError';
 import { createAnonymousSession, createBearerHeaders } from '@/services/api/auth';
 import { createPublicQuery, fetchVersioned } from '@/services/api/publicQuery';
 import { createAppServices } from '@/services/appServices';
 
-import { createFakeDevice, readDeviceStorage } from '../support';
+import { createFakeDevice, readDeviceStorage } from '../support/fakeDevice';
 
 let server;
 let requests;
@@ -57,7 +59,7 @@ describe('the device token', () => {
 
   test('is not sent with a submission’s sign-in or its requests', async () => {
     const { http, deviceSession } = launchServices();
-    await deviceSession.getToken();
+    await deviceSession.getListToken();
 
     const { token } = await createAnonymousSession(http);
     await http.get('/list', { headers: createBearerHeaders(token) });
@@ -79,11 +81,19 @@ describe('the device token', () => {
 
   test('is a new identity after clearToken', async () => {
     const { deviceSession } = launchServices();
-    await deviceSession.getToken();
+    await deviceSession.getListToken();
 
     await deviceSession.clearToken();
 
-    expect(await deviceSession.getToken()).toBe('token-2');
+    expect(await deviceSession.getListToken()).toBe('token-2');
+  });
+
+  test('is not sent with a search', async () => {
+    routes['/list?q=Sipho'] = routes['/list'];
+
+    await fetchVersioned(launchServices().http, '/list', { params: { q: 'Sipho' } });
+
+    expect(requests.map(({ authorization }) => authorization)).toEqual([undefined]);
   });
 
   test('is not needed for a public list when sign-in is rate limited', async () => {
@@ -122,6 +132,15 @@ describe('failures', () => {
 
     await expect(http.get('/list', { timeout: 20 })).rejects.toMatchObject({ kind: 'timeout' });
     expect(http.defaults.timeout).toBe(15_000);
+  });
+
+  test.each([
+    ['timeout', 'timeout'],
+    ['Unable to resolve host', 'network'],
+  ])('Android’s network error "%s" is of kind %s', (responseText, expectedKind) => {
+    const error = new AxiosError('Network Error', AxiosError.ERR_NETWORK, {}, { responseText });
+
+    expect(convertAxiosError(error).kind).toBe(expectedKind);
   });
 });
 

@@ -5,7 +5,8 @@ import { createAppServices } from '@/services/appServices';
 import { ProfileRepository } from '@/services/profile/ProfileRepository';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
-import { createFakeDevice, setOnline } from '../support';
+import { setOnline } from '../support/deviceEvents';
+import { createFakeDevice } from '../support/fakeDevice';
 import { advanceClock } from '../support/clock';
 
 let server;
@@ -76,7 +77,7 @@ test.each([
     server.state.profilesByToken.clear();
     advanceClock(dayCount * 86_400_000);
     await launchRepository();
-    await repository.syncWithServer();
+    await repository.syncWithServer({ canRenew: true });
     expect(getServerProfiles().map(({ pushToken }) => pushToken)).toEqual(expectedTokens);
   },
 );

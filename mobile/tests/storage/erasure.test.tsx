@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { pressButton, readDeviceStorage, renderApp, SAMPLE_PHOTO, setOnline } from '../support';
 import { listRequests, listServerRecords, server } from '../submissions/support/memoryServer';
@@ -119,12 +120,22 @@ it('keeps no token or PIN after a reinstall that leaves the keychain intact', as
 describe('Delete my data', () => {
   it('keeps nothing of a report, and starts a new identity', async () => {
     const { app, record } = await openNewThread({ hasPhoto: true });
-    const earlierToken = await app.services.deviceSession.getToken();
+    const earlierToken = await app.services.deviceSession.getListToken();
 
     await deleteMyData(app);
 
     await expectNoTrace(app, record);
-    expect(await app.services.deviceSession.getToken()).not.toBe(earlierToken);
+    expect(await app.services.deviceSession.getListToken()).not.toBe(earlierToken);
+  });
+
+  it('clears the image cache, offline too', async () => {
+    await setOnline(false);
+    const app = await renderApp({ server });
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+    await deleteMyData(app);
+
+    expect(clearDiskCache).toHaveBeenCalled();
   });
 
   it('stops a report that is being sent', async () => {
@@ -147,7 +158,7 @@ describe('Delete my data', () => {
 
   it('works offline and deletes the server profile after a later launch', async () => {
     const { app, record } = await openNewThread();
-    server.state.profilesByToken.set(await app.services.deviceSession.getToken(), {
+    server.state.profilesByToken.set(await app.services.deviceSession.getListToken(), {
       notificationsOn: false,
       topics: [],
     });

@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAdapters } from '@/hooks/useServices';
 
 import type { ProfileServices } from './useProfile';
+import { useTokenRenewal } from './useTokenRenewal';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -19,6 +20,7 @@ export function useProfileSync({ repository, pushRegistration }: ProfileServices
   const isForeground = useIsForeground();
   const { profile, loadStatus, failureCount } = useStore(repository.store);
   const { notificationsOn, topics, province } = profile;
+  useTokenRenewal(repository);
 
   useEffect(() => {
     async function refreshProfile() {

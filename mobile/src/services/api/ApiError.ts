@@ -45,5 +45,7 @@ export function convertAxiosError(error: AxiosError<Partial<Problem> | undefined
     });
   }
   if (isCancel(error)) return new ApiError('cancelled');
-  return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+  // React Native on Android reports OkHttp's call timeout as a network error with this text.
+  const isTimeout = code === AxiosError.ETIMEDOUT || error.request?.responseText === 'timeout';
+  return new ApiError(isTimeout ? 'timeout' : 'network');
 }

@@ -8,7 +8,7 @@ export function createBearerHeaders(token: string): { Authorization: string } {
 /** Sends no token, so that the server cannot link the new identity to the device's. */
 export async function createAnonymousSession(http: AxiosInstance): Promise<AnonymousSession> {
   const response = await http.post<AnonymousSession>('/auth/anonymous', undefined, {
-    deviceToken: 'omitted',
+    isDeviceTokenOmitted: true,
   });
   return response.data;
 }

@@ -6,11 +6,17 @@ const TOKEN_KEY = 'device-token';
 // The iOS keychain survives an uninstall and AsyncStorage does not, so a token without this
 // marker belongs to an earlier install.
 const INSTALL_MARKER_KEY = 'has-device-token';
+const RESERVATION_KEY = 'is-device-token-reserved';
 
 /** The identity used for the profile and the public lists, never for a submission. */
 export interface DeviceSession {
-  /** Signs in first when no token is stored. Concurrent callers share one sign-in. */
-  getToken(): Promise<string>;
+  /**
+   * Resolves to `undefined` once the token is reserved. The lists are fetched together with the
+   * phone's reports, so a token that identifies a profile would identify their sender.
+   */
+  getListToken(): Promise<string | undefined>;
+  /** Returns the token, which from then on serves only the profile. */
+  reserveToken(): Promise<string>;
   /** Deletes, instead of returning, a token that belongs to an earlier install. */
   getStoredToken(): Promise<string | null>;
   clearToken(): Promise<void>;
@@ -41,15 +47,25 @@ export function createDeviceSession(
     return cachedToken;
   }
 
+  /** Signs in first when no token is stored. Concurrent callers share one sign-in. */
+  function getToken(): Promise<string> {
+    pendingToken ??= loadToken().finally(() => (pendingToken = undefined));
+    return pendingToken;
+  }
+
   return {
     getStoredToken,
-    getToken() {
-      pendingToken ??= loadToken().finally(() => (pendingToken = undefined));
-      return pendingToken;
+    async getListToken() {
+      return (await AsyncStorage.getItem(RESERVATION_KEY)) ? undefined : getToken();
+    },
+    async reserveToken() {
+      await AsyncStorage.setItem(RESERVATION_KEY, 'true');
+      return getToken();
     },
     async clearToken() {
       await secureStorage.removeItem(TOKEN_KEY);
       cachedToken = undefined;
+      await AsyncStorage.removeItem(RESERVATION_KEY);
     },
   };
 }

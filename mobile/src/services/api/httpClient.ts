@@ -6,8 +6,8 @@ import { createBearerHeaders } from './auth';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
-    /** Applies to requests without an Authorization header. Defaults to `required`. */
-    deviceToken?: 'required' | 'optional' | 'omitted';
+    /** Otherwise, a request without an Authorization header gets the device token. */
+    isDeviceTokenOmitted?: boolean;
   }
 }
 
@@ -15,7 +15,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(
   apiUrl: string,
-  getDeviceToken: () => Promise<string>,
+  getDeviceToken: () => Promise<string | undefined>,
 ): AxiosInstance {
   const http = create({
     baseURL: apiUrl,
@@ -30,12 +30,13 @@ export function createHttpClient(
   });
 
   http.interceptors.request.use(async (config) => {
-    if (config.deviceToken === 'omitted' || config.headers.has('Authorization')) return config;
+    if (config.isDeviceTokenOmitted || config.headers.has('Authorization')) return config;
     try {
-      config.headers.set(createBearerHeaders(await getDeviceToken()));
+      const token = await getDeviceToken();
+      if (token) config.headers.set(createBearerHeaders(token));
     } catch (error) {
-      const isServerUnreachable = error instanceof ApiError && error.kind !== 'response';
-      if (config.deviceToken !== 'optional' || isServerUnreachable) throw error;
+      // Public data needs no token, but an unreachable server would only time out a second time.
+      if (error instanceof ApiError && error.kind !== 'response') throw error;
     }
     return config;
   });

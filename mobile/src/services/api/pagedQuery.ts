@@ -97,7 +97,7 @@ export function createRecordQuery<Item extends { id: string }>(
     queryFn: async ({ signal }) => {
       try {
         const url = `${path}/${encodeURIComponent(id)}`;
-        return (await http.get<Item>(url, { signal, deviceToken: 'omitted' })).data;
+        return (await http.get<Item>(url, { signal, isDeviceTokenOmitted: true })).data;
       } catch (error) {
         if (!(error instanceof ApiError && error.code === 'notFound')) throw error;
         await onWithdrawn();

@@ -2,7 +2,8 @@ import type { PersonKind, PersonOfInterest, Province } from '@qapha/api-types';
 import { queryOptions } from '@tanstack/react-query';
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
-import { Image } from 'expo-image';
+
+import { clearImageCache } from '@/utils/imageCache';
 
 import { createPagedQuery, createRecordQuery, removeCachedItems } from './pagedQuery';
 import type { ListPage } from './pagedQuery';
@@ -62,9 +63,4 @@ export function createActivePersonIdsQuery(http: AxiosInstance) {
     },
     ...PERSISTED_QUERY_OPTIONS,
   });
-}
-
-/** expo-image cannot evict a single entry. */
-async function clearImageCache(): Promise<void> {
-  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }

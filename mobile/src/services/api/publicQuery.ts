@@ -28,7 +28,8 @@ export async function fetchVersioned<Body>(
   const response = await http.get<Body>(path, {
     params,
     signal,
-    deviceToken: 'optional',
+    // A search for a name would link this phone to a later tip-off about that person.
+    isDeviceTokenOmitted: params?.q !== undefined,
     headers: { 'If-None-Match': previous?.etag },
     validateStatus: (status) => status === 200 || (status === 304 && previous !== undefined),
   });

@@ -98,12 +98,15 @@ export class ProfileRepository {
     });
   }
 
-  /** Sends pending deletions and changes. Never rejects; a failure increments `failureCount`. */
-  syncWithServer(): Promise<void> {
+  /**
+   * Sends pending deletions and changes, and with `canRenew` a push token that is due for renewal.
+   * Never rejects; a failure increments `failureCount`.
+   */
+  syncWithServer({ canRenew = false } = {}): Promise<void> {
     return this.networkMutex.runExclusive(async () => {
       try {
         await this.pendingDeletions.sendRequests();
-        await this.uploadPendingProfile();
+        await this.uploadPendingProfile(canRenew);
         this.store.setState({ failureCount: 0 });
       } catch (error) {
         if (!(error instanceof ApiError)) this.services.adapters.crashReporter.reportError(error);
@@ -112,13 +115,13 @@ export class ProfileRepository {
     });
   }
 
-  private async uploadPendingProfile(): Promise<void> {
+  private async uploadPendingProfile(canRenew: boolean): Promise<void> {
     const { profile, syncStatus, uploadedAt } = this.store.getState();
     const isRenewalDue = profile.notificationsOn && Date.now() - uploadedAt > RENEWAL_INTERVAL_MS;
-    if (syncStatus !== 'pending' && !isRenewalDue) return;
+    if (syncStatus !== 'pending' && !(canRenew && isRenewalDue)) return;
     const isSuperseded = () => this.store.getState().profile !== profile;
 
-    const token = await this.services.deviceSession.getToken();
+    const token = await this.services.deviceSession.reserveToken();
     if (isSuperseded()) return;
     const uploadStatus = await this.uploadProfile(token, profile);
     await this.storageMutex.runExclusive(async () => {
