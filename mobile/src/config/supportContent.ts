@@ -1,5 +1,8 @@
 import { HELPLINES } from './helplines';
 
+/** Time in the background after which the support flow exits by itself. */
+export const SUPPORT_TIMEOUT_MINUTES = 10;
+
 export const HELP_SECTION_IDS = [
   'afterRape',
   'protectionOrder',

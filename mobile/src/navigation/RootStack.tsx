@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useSupportTimeout } from '@/hooks/useQuickExit';
 import { createStyles } from '@/theme';
 
 import { coreRoutes } from './coreRoutes';
@@ -16,6 +17,7 @@ const routes = Object.entries({ ...coreRoutes, ...submissionRoutes, ...serviceRo
 export function RootStack() {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  useSupportTimeout();
 
   return (
     <Stack.Navigator

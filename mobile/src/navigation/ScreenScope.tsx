@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
 
 import { PrivacyCover, PrivateScreenContext } from '@/components/common/PrivacyCover';
 import { SupportFlowContext } from '@/hooks/useIsSupportFlow';
@@ -43,7 +44,7 @@ export function ScreenScope({ children }: ScreenScopeProps) {
   return (
     <SupportFlowContext value={routeNames.includes('Support')}>
       <PrivateScreenContext value={isPrivate}>
-        {children}
+        <Portal.Host>{children}</Portal.Host>
         <PrivacyCover />
       </PrivateScreenContext>
     </SupportFlowContext>

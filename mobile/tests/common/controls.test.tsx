@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
 import { Button, Select, Sheet, Text, TextField } from '@/components/common';
 
@@ -36,18 +36,31 @@ test('a field’s error replaces its hint and is announced', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a number');
 });
 
-test('Android’s Back closes a sheet', () => {
-  const onClose = jest.fn();
+function renderSheet(onClose) {
   renderComponent(
     <Sheet isVisible title="Details" onClose={onClose}>
       <Text>Content</Text>
     </Sheet>,
   );
+}
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+if (Platform.OS === 'android') {
+  test('Android’s Back closes a sheet', () => {
+    const onClose = jest.fn();
+    renderSheet(onClose);
 
-  expect(onClose).toHaveBeenCalled();
-});
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(onClose).toHaveBeenCalled();
+  });
+} else {
+  test('a sheet on iOS presents no native modal, which could outlive it', () => {
+    renderSheet(jest.fn());
+
+    expect(screen.getByText('Content')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+}
 
 test('choosing an option reports it and closes the list', () => {
   const onChange = openSelect();

@@ -7,7 +7,7 @@ import {
   openNewThread,
   openScreen,
 } from '../submissions/support/screenActions';
-import { pressButton } from '../support';
+import { pressButton, SAMPLE_PHOTO, setAppState } from '../support';
 
 const PASSCODE = '246810';
 
@@ -61,6 +61,42 @@ describe('with a passcode', () => {
     await enterPasscode(PASSCODE);
 
     expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue('Half a sentence');
+  });
+
+  it('a form keeps the photo from a picker that sent the app to the background', async () => {
+    await app.navigate('TipOffForm');
+    let resolveSelection;
+    const selection = new Promise((resolve) => (resolveSelection = resolve));
+    app.device.adapters.photoPicker.pickPhotos.mockReturnValue(selection);
+    await pressButton(/^Photos/);
+    await pressButton(/^Choose from my photos/);
+
+    await leaveAndReturn();
+    resolveSelection([SAMPLE_PHOTO]);
+    await enterPasscode(PASSCODE);
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  });
+
+  it('Quick exit locks the submissions', async () => {
+    await app.navigate('Support');
+
+    await pressButton('Quick exit');
+
+    expect(screen.getByLabelText('My submissions, Locked with your passcode')).toBeVisible();
+  });
+
+  it('the app switcher does not show an unlocked Home', async () => {
+    const { setProtected } = app.device.adapters.screenProtection;
+    await pressButton('Back');
+    await pressButton('Back');
+    expect(app.getRouteNames()).toEqual(['Home']);
+
+    await setAppState('background');
+    expect(setProtected.mock.calls.flat()).toEqual([true]);
+    await setAppState('active');
+
+    expect(setProtected.mock.calls.flat()).toEqual([true, false]);
   });
 
   it('five wrong entries disable the keypad', async () => {

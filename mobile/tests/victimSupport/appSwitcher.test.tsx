@@ -1,5 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton, renderApp, setAppState } from '../support';
 
@@ -27,7 +26,7 @@ test('an open sheet is covered too', async () => {
 
   await setAppState('background');
 
-  expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('privacy-cover')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('privacy-cover')).toHaveLength(2);
 });
 
 test('the station finder is covered only when opened from Support', async () => {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { pressButton, pressHardwareBack, renderApp } from '../support';
+import { pressButton, pressHardwareBack, renderApp, setAppState } from '../support';
+import { advanceClock } from '../support/clock';
 import { createStation } from '../support/publicRecords';
 
 async function openSupport() {
@@ -77,11 +77,11 @@ test('a sheet that covers the header has its own Quick exit', async () => {
   const app = await openReportForm();
   await pressButton(/Type of crime/);
 
-  const sheet = within(screen.UNSAFE_getByType(Modal));
+  const sheet = within(screen.getByTestId('overlay'));
   await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Quick exit' })));
 
   expect(app.getRouteNames()).toEqual(['Home']);
-  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.queryByTestId('overlay')).toBeNull();
 });
 
 test('a form opened from Home has no Quick exit', async () => {
@@ -91,4 +91,32 @@ test('a form opened from Home has no Quick exit', async () => {
 
   expect(await screen.findByRole('button', { name: 'Type of crime' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Quick exit' })).toBeNull();
+});
+
+describe('after a time in the background', () => {
+  async function returnAfterMinutes(minuteCount) {
+    await setAppState('background');
+    advanceClock(minuteCount * 60_000);
+    await setAppState('active');
+  }
+
+  test.each([
+    [5, ['Home', 'Support', 'TipOffForm']],
+    [10, ['Home']],
+  ])('of %i minutes, the support flow leaves the history %j', async (minuteCount, expected) => {
+    const app = await openReportForm();
+
+    await returnAfterMinutes(minuteCount);
+
+    expect(app.getRouteNames()).toEqual(expected);
+  });
+
+  test('a screen outside the support flow stays open', async () => {
+    const app = await renderApp();
+    await app.navigate('Privacy');
+
+    await returnAfterMinutes(10);
+
+    expect(app.getRouteNames()).toEqual(['Home', 'Privacy']);
+  });
 });

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing } from '@/theme';
 
+import { ModalLayer } from './ModalLayer';
 import { PrivacyCover } from './PrivacyCover';
 import { QuickExitButton } from './QuickExitButton';
 
@@ -21,26 +22,19 @@ interface OverlayProps {
 
 const ENTRANCE_OFFSET = 32;
 
-/**
- * The modal layer under `Sheet` and `Dialog`. It closes without animation, so that Quick exit is
- * immediate and iOS can present a system picker straight afterwards.
- */
+/** The frame of `Sheet` and `Dialog`. It closes without animation, so Quick exit is immediate. */
 export function Overlay({ label, alignment, onClose, panelStyle, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onRequestClose={onClose}>
       <KeyboardAvoidingView
+        testID="overlay"
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         onAccessibilityEscape={onClose}
@@ -57,7 +51,7 @@ export function Overlay({ label, alignment, onClose, panelStyle, children }: Ove
         </View>
       </KeyboardAvoidingView>
       <PrivacyCover />
-    </Modal>
+    </ModalLayer>
   );
 }
 

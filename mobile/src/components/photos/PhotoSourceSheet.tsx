@@ -21,7 +21,7 @@ export function PhotoSourceSheet({ isVisible, onClose, onOpenLibrary }: PhotoSou
     navigation.navigate('Camera');
   }
 
-  // The sheet closes afterwards: iOS presents the picker on it, and would dismiss both together.
+  // The sheet stays open to show progress while the selection is resized.
   async function openLibrary(): Promise<void> {
     setIsPicking(true);
     await onOpenLibrary();

@@ -3,8 +3,12 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { PrivateStorageContext } from '@/hooks/submissions/usePrivateStorage';
-import { SubmissionSessionContext } from '@/hooks/submissions/useSubmissionSession';
+import {
+  SubmissionSessionContext,
+  usePasscodeStatus,
+} from '@/hooks/submissions/useSubmissionSession';
 import { useAllThreadsRefresh } from '@/hooks/submissions/useThreadRefresh';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useServices } from '@/hooks/useServices';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 import { SubmissionSession } from '@/services/submissions/SubmissionSession';
@@ -49,6 +53,7 @@ export function SubmissionsProvider({ children }: SubmissionsProviderProps) {
     <PrivateStorageContext value={storage}>
       <SubmissionSessionContext value={contextValue}>
         <ThreadRefresher />
+        <UnlockedScreenProtection />
         {children}
       </SubmissionSessionContext>
     </PrivateStorageContext>
@@ -58,5 +63,21 @@ export function SubmissionsProvider({ children }: SubmissionsProviderProps) {
 /** Replies are never pushed, so the unread badge depends on this refresh. */
 function ThreadRefresher() {
   useAllThreadsRefresh();
+  return null;
+}
+
+/**
+ * While the passcode is unlocked, Home shows a count and a badge that the app switcher must not
+ * keep. The system takes its snapshot after the lock, so protection lasts until the app returns.
+ */
+function UnlockedScreenProtection() {
+  const { acquireScreenProtection } = useServices();
+  const status = usePasscodeStatus();
+  const isForeground = useIsForeground();
+  const isProtected = status === 'unlocked' || (status === 'locked' && !isForeground);
+  useEffect(
+    () => (isProtected ? acquireScreenProtection() : undefined),
+    [isProtected, acquireScreenProtection],
+  );
   return null;
 }

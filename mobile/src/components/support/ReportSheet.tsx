@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, ListRow, Sheet } from '@/components/common';
+import { SUPPORT_TIMEOUT_MINUTES } from '@/config/supportContent';
 
 interface ReportSheetProps {
   isVisible: boolean;
@@ -31,7 +32,11 @@ export function ReportSheet({ isVisible, onSelect, onClose }: ReportSheetProps) 
           />
         ))}
       </View>
-      <Banner tint="green" icon="incognito" message={t('reportSheet.notSaved')} />
+      <Banner
+        tint="green"
+        icon="incognito"
+        message={t('reportSheet.notSaved', { timeoutMinutes: SUPPORT_TIMEOUT_MINUTES })}
+      />
     </Sheet>
   );
 }
