@@ -1,5 +1,7 @@
+// Rewrites imports so that a release bundles, and a test loads, only the Paper components in use.
+const paperImports = { plugins: ['react-native-paper/babel'] };
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Rewrites imports so that a release bundles only the Paper components in use.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: paperImports, test: paperImports },
 };

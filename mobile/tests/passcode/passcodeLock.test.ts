@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { PasscodeLock } from '@/services/passcode/PasscodeLock';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
-import { createFakeDevice } from '../support';
+import { createFakeDevice } from '../support/fakeDevice';
 
 const PASSCODE = '246810';
 

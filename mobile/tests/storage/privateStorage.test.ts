@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 
-import { createFakeDevice, readDeviceStorage } from '../support';
+import { createFakeDevice, readDeviceStorage } from '../support/fakeDevice';
 
 let device;
 let storage;

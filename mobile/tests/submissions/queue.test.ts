@@ -1,7 +1,7 @@
 import { setStatus } from '@qapha/dev/memory-server';
 import { waitFor } from '@testing-library/react-native';
 
-import { createFakeDevice } from '../support';
+import { createFakeDevice } from '../support/fakeDevice';
 import { listRequests, listServerRecords, server } from './support/memoryServer';
 import {
   createTipOffContent,

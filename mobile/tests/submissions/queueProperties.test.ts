@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { setDraft } from '@/services/submissions/submissionData';
 
-import { createFakeDevice } from '../support';
+import { createFakeDevice } from '../support/fakeDevice';
 import { sendDraftsWithFaults } from './support/faultInjection';
 import { listServerRecords, server, STATION } from './support/memoryServer';
 import {

@@ -1,12 +1,28 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
+import axios from 'axios';
 import { AppState, BackHandler } from 'react-native';
 
 const networkListeners = new Set();
 const appStateListeners = new Set();
 const backListeners = new Set();
 let isConnected = true;
+
+// React Query's garbage-collection timers would keep the process alive after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+const sendRequest = axios.getAdapter('http');
+axios.defaults.proxy = false;
+axios.defaults.adapter = async (config) => {
+  if (config.baseURL && isConnected) return sendRequest(config);
+  throw new axios.AxiosError('Network Error', axios.AxiosError.ERR_NETWORK, config);
+};
 
 function subscribe(listeners, listener) {
   listeners.add(listener);
@@ -30,10 +46,6 @@ beforeEach(() => {
 export async function setOnline(isOnline) {
   isConnected = isOnline;
   await act(async () => networkListeners.forEach((listener) => listener({ isConnected })));
-}
-
-export function isNetworkConnected() {
-  return isConnected;
 }
 
 export async function setAppState(status) {

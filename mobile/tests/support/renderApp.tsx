@@ -1,35 +1,15 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { i18n } from '@/i18n';
 import * as appServices from '@/services/appServices';
 
-import { isNetworkConnected } from './deviceEvents';
 import { createFakeDevice } from './fakeDevice';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 // The whole app runs on real timers and sockets, so most of its updates happen outside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-// React Query's garbage-collection timers would keep the process alive after the last test.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
-const sendRequest = axios.getAdapter('http');
-axios.defaults.proxy = false;
-axios.defaults.adapter = async (config) => {
-  if (config.baseURL && isNetworkConnected()) return sendRequest(config);
-  throw new axios.AxiosError('Network Error', axios.AxiosError.ERR_NETWORK, config);
-};
 
 /** Launches the real app on Home. Without a `server`, every request fails. */
 export async function renderApp({ server, device = createFakeDevice() } = {}) {

@@ -1,6 +1,21 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
+import './deviceEvents';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// React captures a stack for every element in development, and jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
+// The stack navigator and the dropdown picker use these deprecated exports of React Native.
+const LIBRARY_WARNING = /^(InteractionManager|SafeAreaView) has been deprecated/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING.test(message)) logWarning(message, ...details);
+};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -4,7 +4,7 @@ import { createHttpClient } from '@/services/api/httpClient';
 import { PrivateStorage } from '@/services/storage/PrivateStorage';
 import { SubmissionSession } from '@/services/submissions/SubmissionSession';
 
-import { createFakeDevice, SAMPLE_PHOTO } from '../../support';
+import { createFakeDevice, SAMPLE_PHOTO } from '../../support/fakeDevice';
 import { server } from './memoryServer';
 
 export const DESCRIPTION = 'A white bakkie stops behind the taxi rank.';
