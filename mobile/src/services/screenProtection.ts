@@ -14,9 +14,11 @@ export function createScreenProtection(adapters: Adapters): AcquireScreenProtect
   return () => {
     referenceCount += 1;
     if (referenceCount === 1) setProtected(true);
-    return () => {
-      referenceCount -= 1;
-      if (referenceCount === 0) setProtected(false);
-    };
+    // Deferred, so that replacing one private screen with another leaves no gap.
+    return () =>
+      queueMicrotask(() => {
+        referenceCount -= 1;
+        if (referenceCount === 0) setProtected(false);
+      });
   };
 }

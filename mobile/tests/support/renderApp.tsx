@@ -6,11 +6,6 @@ import * as appServices from '@/services/appServices';
 
 import { createFakeDevice } from './fakeDevice';
 
-// The whole app runs on real timers and sockets, so most of its updates happen outside `act`.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 /** Launches the real app on Home. Without a `server`, every request fails. */
 export async function renderApp({ server, device = createFakeDevice() } = {}) {
   const servicesSpy = jest.spyOn(appServices, 'createAppServices');

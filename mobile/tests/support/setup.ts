@@ -57,6 +57,8 @@ jest.mock('expo-linking', () => ({
 }));
 
 beforeEach(async () => {
+  // The app runs on real timers and sockets, so most of its updates happen outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Lets the previous test's app finish its storage writes, also under fake timers.
   await waitForImmediate();
   jest.clearAllMocks();
