@@ -40,7 +40,8 @@ export function useSaveStation(id: string | undefined) {
       id
         ? unwrapResponse(api.PUT('/staff/stations/{id}', { params: { path: { id } }, body }))
         : unwrapResponse(api.POST('/staff/stations', { body })),
-    onSuccess: () => invalidateStations(queryClient),
+    // After a version conflict, the reopened form must show the colleague's change.
+    onSettled: () => invalidateStations(queryClient),
   });
 }
 

@@ -43,6 +43,22 @@ test('a duplicate name is refused and the input is kept', async ({ openConsole }
   await expect(page.getByLabel('Longitude')).toHaveValue('26.21');
 });
 
+test('an edit does not overwrite a colleague’s later change', async ({ openConsole }) => {
+  const page = await openConsole('publisher');
+  await openWithStation(page, 'Geelhout');
+  await clickButton(page, 'Edit Geelhout');
+  const [station] = await fetchPublicItems(page, '/stations?q=geelhout');
+  await page.request.put(`/staff/stations/${station.id}`, {
+    data: { ...station, hours: 'Weekdays' },
+  });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Someone else changed this record first')).toBeVisible();
+
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Edit Geelhout');
+  await expect(page.getByLabel('Opening hours')).toHaveValue('Weekdays');
+});
+
 test('search ignores case and accents', async ({ openConsole }) => {
   const page = await openConsole('publisher');
   await openWithStation(page, 'Reënberg');

@@ -26,7 +26,8 @@ export function StationDialog({ station, onClose }: StationDialogProps) {
 
   const handleSubmit = form.onSubmit((values) => {
     if (!values.province) return;
-    saveStation.mutate(toStationInput(values, values.province), {
+    const input = { ...toStationInput(values, values.province), updatedAt: station?.updatedAt };
+    saveStation.mutate(input, {
       onSuccess: ({ name }) => {
         showSuccess(`${name} is saved.`);
         onClose();

@@ -110,6 +110,8 @@ pub struct StaffStationFilter {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StationInput {
+    /// Required by `PUT`: the `updatedAt` of the station that was edited.
+    pub updated_at: Option<DateTime<Utc>>,
     pub name: String,
     pub kind: StationKind,
     pub province: Province,

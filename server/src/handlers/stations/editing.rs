@@ -73,6 +73,8 @@ pub async fn get_staff_station(
 }
 
 /// Replace a station's details
+///
+/// 409 `versionConflict` if it would overwrite an edit or import made after `updatedAt`.
 #[utoipa::path(
     put,
     path = "/staff/stations/{id}",

@@ -28,7 +28,7 @@ use crate::{
         staff::AuditAction,
         stations::{TextList, station},
     },
-    error::{ApiError, ApiResult, FieldErrorCode},
+    error::{ApiError, ApiResult, ErrorCode, FieldErrorCode},
     services::staff::audit::{AuditEvent, record_audit_entry},
     state::AppState,
     validation::Validator,
@@ -91,12 +91,22 @@ pub async fn update_station(
     id: Uuid,
     input: StationInput,
 ) -> ApiResult<StaffStation> {
+    let expected_time = input
+        .updated_at
+        .ok_or_else(|| ApiError::invalid_field("updatedAt", FieldErrorCode::Required))?;
     let fields = validate_station(input)?;
     let transaction = state.database.begin_write().await?;
-    let is_retired = find_station(&transaction, id).await?.is_retired;
+    let stored = find_station(&transaction, id).await?;
+    if stored.updated_at != expected_time {
+        let detail = format!(
+            "updatedAt is {expected_time}, but the stored value is {}",
+            stored.updated_at
+        );
+        return Err(ApiError::new(ErrorCode::VersionConflict, detail));
+    }
     let station = station::Model {
         id,
-        is_retired,
+        is_retired: stored.is_retired,
         ..fields
     }
     .into_active_model()

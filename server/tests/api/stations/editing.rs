@@ -23,6 +23,11 @@ async fn create_station(publisher: &TestPublisher, overrides: Value) -> String {
     format!("/staff/stations/{}", station["id"].as_str().unwrap())
 }
 
+/// Returns the body of a `PUT` that is based on the station's current state.
+async fn build_edit(publisher: &TestPublisher, path: &str, overrides: Value) -> Value {
+    merge_json(publisher.client.get(path).await.expect_json(200), overrides)
+}
+
 #[tokio::test]
 async fn new_station_is_public_at_once() {
     let publisher = TestPublisher::start().await;
@@ -39,19 +44,28 @@ async fn new_station_is_public_at_once() {
 async fn update_replaces_and_clears_fields() {
     let publisher = TestPublisher::start().await;
     let path = create_station(&publisher, json!({"hours": "Weekdays"})).await;
-    publisher
-        .client
-        .put(
-            &path,
-            &build_station(json!({"name": "Marula", "hours": " "})),
-        )
-        .await
-        .expect_status(200);
+    let edit = build_edit(&publisher, &path, json!({"name": "Marula", "hours": " "})).await;
+    publisher.client.put(&path, &edit).await.expect_status(200);
 
     assert_eq!(
         publisher.list_items("/stations?q=marula").await[0].get("hours"),
         None
     );
+}
+
+#[tokio::test]
+async fn stale_edit_does_not_overwrite_a_later_change() {
+    let publisher = TestPublisher::start().await;
+    let path = create_station(&publisher, json!({})).await;
+    let stale_edit = build_edit(&publisher, &path, json!({"hours": "Weekdays"})).await;
+    publisher
+        .import_stations("Name,Province,Lat,Lng\nKaree,GP,-26.5,28.1")
+        .await;
+
+    let response = publisher.client.put(&path, &stale_edit).await;
+
+    response.expect_problem(409, "versionConflict");
+    assert_eq!(publisher.list_items("/stations").await[0]["lat"], -26.5);
 }
 
 #[tokio::test]
