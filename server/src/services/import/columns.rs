@@ -10,6 +10,7 @@ use crate::{
     validation::omit_blank,
 };
 
+pub const EMPTY_CELL: &str = "The cell is empty.";
 const MAX_LISTED_COLUMNS: usize = 40;
 
 pub struct Columns {
@@ -87,10 +88,15 @@ impl Columns {
         ))
     }
 
-    pub fn describe_ignored_columns(&self) -> Option<String> {
+    pub fn list_ignored_indexes(&self) -> impl Iterator<Item = usize> {
         let is_mapped = |index| self.assignments.iter().any(|column| column.index == index);
-        let names = (0..self.header.cells.len())
-            .filter(|&index| !is_mapped(index) && !self.header.get_cell(index).is_empty())
+        (0..self.header.cells.len()).filter(move |&index| !is_mapped(index))
+    }
+
+    pub fn describe_ignored_columns(&self) -> Option<String> {
+        let names = self
+            .list_ignored_indexes()
+            .filter(|&index| !self.header.get_cell(index).is_empty())
             .map(|index| self.describe_column(index));
         let names = join_examples(names, MAX_LISTED_COLUMNS);
         (!names.is_empty()).then(|| format!("Ignored columns: {names}."))
@@ -104,7 +110,7 @@ impl Columns {
         predicate: impl std::fmt::Display,
     ) -> ImportIssue {
         let cause = match row.get_cell(index) {
-            "" => "The cell is empty.".to_owned(),
+            "" => EMPTY_CELL.to_owned(),
             value => format!("{} {predicate}.", quote_text(value)),
         };
         ImportIssue {
@@ -148,5 +154,20 @@ impl Columns {
             column: None,
             cause,
         })
+    }
+}
+
+/// Gives `role`, if no column has it, to the first ignored column whose index satisfies `predicate`.
+pub fn assign_missing_role(
+    roles: &mut [ColumnRole],
+    role: ColumnRole,
+    predicate: impl Fn(usize) -> bool,
+) {
+    if roles.contains(&role) {
+        return;
+    }
+    let is_candidate = |&index: &usize| roles[index] == ColumnRole::Ignored && predicate(index);
+    if let Some(index) = (0..roles.len()).find(is_candidate) {
+        roles[index] = role;
     }
 }

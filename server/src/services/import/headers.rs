@@ -1,15 +1,19 @@
 //! The column headers that the importer recognises.
 
+use std::sync::LazyLock;
+
+use regex::Regex;
+
 use crate::{
     dto::import::{ColumnRole, ImportKind},
-    services::stations::names::{split_words, to_name_key},
+    services::stations::names::to_name_key,
 };
 
 /// Each role with the name keys of its headers, separated by spaces, the most specific first.
 type HeaderTable = [(ColumnRole, &'static str)];
 
 const PROVINCE_HEADERS: &str =
-    "province provincename provname prov provincecode provcode provinsie";
+    "provincename province provname prov provincecode provcode provinsie";
 
 const STATION_HEADERS: &HeaderTable = &[
     (
@@ -19,11 +23,11 @@ const STATION_HEADERS: &HeaderTable = &[
     (ColumnRole::Province, PROVINCE_HEADERS),
     (
         ColumnRole::Latitude,
-        "latitude lat gpslatitude gpslat locationy ycoordinate ycoord y",
+        "latitude lat gpslatitude gpslat locationy pointy ycoordinate ycoord y",
     ),
     (
         ColumnRole::Longitude,
-        "longitude lng lon long gpslongitude gpslong locationx xcoordinate xcoord x",
+        "longitude lng lon long gpslongitude gpslong locationx pointx xcoordinate xcoord x",
     ),
     (
         ColumnRole::Address,
@@ -33,7 +37,8 @@ const STATION_HEADERS: &HeaderTable = &[
     (
         ColumnRole::Phones,
         "phones phone phonenumber phonenumbers phoneno telephone telephonenumber telephoneno \
-        tel telno contactnumber contactnumbers contactno landline cell cellphone mobile",
+        telephonenumbers tel telno telnumber contactnumber contactnumbers contactno landline cell \
+        cellphone mobile",
     ),
     (ColumnRole::Kind, "kind facilitytype stationtype type"),
     (
@@ -54,9 +59,9 @@ const STATS_HEADERS: &HeaderTable = &[
     ),
     (
         ColumnRole::Region,
-        "station stationname policestation policestationname sapsstation \
-        precinct precinctname policeprecinct \
-        component compntnm region regionname geography geo area name location",
+        "stationname policestationname station policestation sapsstation stasie \
+        precinctname precinct policeprecinct sapsprecinct componentname compname \
+        component compntnm region regionname geography geo area name location place",
     ),
     (ColumnRole::Province, PROVINCE_HEADERS),
     (
@@ -68,11 +73,17 @@ const STATS_HEADERS: &HeaderTable = &[
         ColumnRole::Period,
         "period reportingperiod financialyear fiscalyear finyear fy year years",
     ),
-    (ColumnRole::Quarter, "quarter qtr financialquarter"),
+    (
+        ColumnRole::Quarter,
+        "quarter qtr financialquarter fiscalquarter finquarter fyquarter quarterno quarternumber \
+        quarternum qtrno kwartaal q",
+    ),
     (
         ColumnRole::Count,
         "count counts crimecount incidents incidentcount cases numberofcases \
-        numberofcrimes numberofincidents reportedcases recordedcrimes crimes value total",
+        numberofcrimes numberofincidents noofcases noofcrimes noofincidents reportedcases \
+        casesreported recordedcrimes totalcases totalincidents incidences frequency crimes value \
+        total",
     ),
 ];
 
@@ -80,7 +91,8 @@ const STATS_HEADERS: &HeaderTable = &[
 const NON_CATEGORY_WORDS: &str = "id sid fid objectid code no nr number index row unnamed column x y \
     lat latitude lng lon long longitude population pop households area size density rank position \
     placement total sum all average mean rate ratio per percent percentage pct share change diff \
-    difference year month quarter date ward district cluster municipality province station";
+    difference year month quarter date ward district cluster municipality province station q qtr \
+    postcode zip phone tel km";
 
 fn get_header_table(kind: ImportKind) -> &'static HeaderTable {
     match kind {
@@ -92,12 +104,25 @@ fn get_header_table(kind: ImportKind) -> &'static HeaderTable {
 /// Returns the role that `header` names and the rank of that name, 0 being the most specific.
 pub fn find_header_role(kind: ImportKind, header: &str) -> Option<(ColumnRole, usize)> {
     let key = to_name_key(header);
-    get_header_table(kind).iter().find_map(|&(role, names)| {
+    let exact_match = get_header_table(kind).iter().find_map(|&(role, names)| {
         // Repeated columns are numbered: "Phone 1", "Phone 2".
         let key = key
             .trim_end_matches(|character: char| role.is_repeatable() && character.is_ascii_digit());
         Some((role, names.split(' ').position(|name| name == key)?))
+    });
+    exact_match.or_else(|| match kind {
+        ImportKind::Stations => Some((find_coordinate_role(header)?, usize::MAX)),
+        ImportKind::Stats => None,
     })
+}
+
+/// Recognises headers such as "Latitude (decimal degrees)" and "GIS_Longitude".
+fn find_coordinate_role(header: &str) -> Option<ColumnRole> {
+    match ["latitude", "longitude"].map(|word| has_any_word(header, word)) {
+        [true, false] => Some(ColumnRole::Latitude),
+        [false, true] => Some(ColumnRole::Longitude),
+        _ => None,
+    }
 }
 
 pub fn is_known_header(header: &str) -> bool {
@@ -107,9 +132,15 @@ pub fn is_known_header(header: &str) -> bool {
 }
 
 pub fn can_name_category(header: &str) -> bool {
-    let words = split_words(header);
-    let is_excluded = NON_CATEGORY_WORDS
-        .split(' ')
-        .any(|excluded| words.iter().any(|word| word == excluded));
-    header.contains(char::is_alphabetic) && !header.contains('%') && !is_excluded
+    header.contains(char::is_alphabetic)
+        && !header.contains('%')
+        && !has_any_word(header, NON_CATEGORY_WORDS)
+}
+
+/// Whether `header` has one of the space-separated `words`, also as in `StationID` or `pop2022`.
+pub fn has_any_word(header: &str, words: &str) -> bool {
+    static WORD: LazyLock<Regex> =
+        LazyLock::new(|| Regex::new("[A-Z]+[a-z]*|[a-z]+").expect("the pattern is valid"));
+    WORD.find_iter(header)
+        .any(|found| (words.split(' ')).any(|word| word.eq_ignore_ascii_case(found.as_str())))
 }

@@ -2,7 +2,7 @@
 
 use super::{
     FileError,
-    columns::Columns,
+    columns::{Columns, assign_missing_role},
     headers::find_header_role,
     stations, stats,
     table::{Row, TableFile, format_column_letter, is_true_of_most_cells},
@@ -139,10 +139,12 @@ impl Sample {
             .map(|row| row.cells.len())
             .max();
         roles.resize(column_count.unwrap_or_default(), ColumnRole::Ignored);
+        let rows = &self.rows[header_index + 1..];
         if self.kind == ImportKind::Stats {
-            stats::propose_count_roles(&mut roles, header, &self.rows[header_index + 1..]);
+            stats::propose_key_roles(&mut roles, header, rows);
+            stats::propose_count_roles(&mut roles, header, rows);
         }
-        propose_province_role(&mut roles, &self.rows[header_index + 1..]);
+        propose_province_role(&mut roles, rows);
         roles
     }
 
@@ -179,7 +181,11 @@ impl Sample {
         let columns = Columns::new(self.rows[header_index].clone(), assignments, self.delimiter)?;
         match self.kind {
             ImportKind::Stations => stations::check_layout(&columns)?,
-            ImportKind::Stats => stats::check_layout(&columns, &self.rows[header_index + 1..])?,
+            ImportKind::Stats => stats::check_layout(
+                &columns,
+                &self.rows[..header_index],
+                &self.rows[header_index + 1..],
+            )?,
         }
         Ok(columns)
     }
@@ -187,16 +193,10 @@ impl Sample {
 
 /// Recognises a column of provinces under any header by its values.
 fn propose_province_role(roles: &mut [ColumnRole], rows: &[Row]) {
-    let has_names = roles.contains(&ColumnRole::Name) || roles.contains(&ColumnRole::Region);
-    if !has_names || roles.contains(&ColumnRole::Province) {
-        return;
-    }
-    let holds_provinces =
-        |index| is_true_of_most_cells(rows, index, |cell| parse_province(cell).is_some());
-    if let Some(index) = (0..roles.len())
-        .find(|&index| roles[index] == ColumnRole::Ignored && holds_provinces(index))
-    {
-        roles[index] = ColumnRole::Province;
+    if roles.contains(&ColumnRole::Name) || roles.contains(&ColumnRole::Region) {
+        assign_missing_role(roles, ColumnRole::Province, |index| {
+            is_true_of_most_cells(rows, index, |cell| parse_province(cell).is_some())
+        });
     }
 }
 

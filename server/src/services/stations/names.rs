@@ -35,7 +35,7 @@ fn get_province_aliases(province: Province) -> &'static [&'static str] {
         Province::FreeState => &["freestate", "fs", "fstate", "vrystaat"],
         Province::Gauteng => &["gauteng", "gp", "gt", "gau"],
         Province::KwaZuluNatal => &["kwazulunatal", "kzn", "kz", "nl", "zn", "kznatal"],
-        Province::Limpopo => &["limpopo", "lp", "lim", "limp"],
+        Province::Limpopo => &["limpopo", "lp", "li", "lim", "limp"],
         Province::Mpumalanga => &["mpumalanga", "mp", "mpu"],
         Province::NorthernCape => &["northerncape", "nc", "ncape", "noordkaap"],
         Province::NorthWest => &["northwest", "nw", "nwest", "noordwes"],

@@ -2,12 +2,16 @@
 
 use std::collections::HashMap;
 
-use sea_orm::{DatabaseConnection, DbErr, EntityTrait, QuerySelect};
+use sea_orm::{DatabaseConnection, DbErr, EntityTrait};
 
-use super::{dataset::Dataset, region::Region};
+use super::{
+    coverage::{StationCounts, count_stations},
+    dataset::Dataset,
+    region::Region,
+};
 use crate::entities::{
     province::Province,
-    stations::station,
+    stations::{StationKind, station},
     stats::{RegionLevel, stat_category, stat_region},
 };
 
@@ -22,23 +26,20 @@ pub struct Catalog {
     /// Stored regions whose province the dataset is the first to give.
     pub updated_regions: Vec<stat_region::Model>,
     pub new_categories: Vec<stat_category::Model>,
+    /// From the station directory or the stored statistics, whichever has more.
+    pub stored_station_counts: StationCounts,
 }
 
 impl Catalog {
     /// The ids of new rows are free only while the caller holds the `RevisionWriter`.
     pub async fn load(reader: &DatabaseConnection, dataset: &Dataset) -> Result<Self, DbErr> {
-        let directory = station::Entity::find()
-            .select_only()
-            .columns([station::Column::NameKey, station::Column::Province])
-            .into_tuple()
-            .all(reader)
-            .await?;
-        let mut catalog = Self::default();
-        catalog.match_regions(
-            dataset,
-            &stat_region::Entity::find().all(reader).await?,
-            &directory,
-        );
+        let directory = station::Entity::find().all(reader).await?;
+        let regions = stat_region::Entity::find().all(reader).await?;
+        let mut catalog = Self {
+            stored_station_counts: count_stored_stations(&regions, &directory),
+            ..Self::default()
+        };
+        catalog.match_regions(dataset, &regions, &directory);
         catalog.match_categories(dataset, &stat_category::Entity::find().all(reader).await?);
         Ok(catalog)
     }
@@ -53,12 +54,14 @@ impl Catalog {
         &mut self,
         dataset: &Dataset,
         stored: &[stat_region::Model],
-        directory: &[(String, Province)],
+        directory: &[station::Model],
     ) {
         let stored_namesakes = group_by_key(stored, |region| (region.level, &region.key));
         let dataset_namesakes =
             group_by_key(&dataset.regions, |region| (region.level, &region.key));
-        let directory_namesakes = group_by_key(directory, |(key, _)| (RegionLevel::Station, key));
+        let directory_namesakes = group_by_key(directory, |station| {
+            (RegionLevel::Station, &station.name_key)
+        });
         let first_id = stored.iter().map(|region| region.id).max().unwrap_or(0) + 1;
 
         for region in &dataset.regions {
@@ -76,7 +79,7 @@ impl Catalog {
             let directory_province = stations
                 .first()
                 .filter(|_| is_name_unique)
-                .map(|station| station.1);
+                .map(|station| station.province);
             let stored_province = matched.and_then(|stored| stored.province);
             self.provinces
                 .push(region.province.or(stored_province).or(directory_province));
@@ -114,6 +117,22 @@ impl Catalog {
             }
         }
     }
+}
+
+fn count_stored_stations(
+    regions: &[stat_region::Model],
+    directory: &[station::Model],
+) -> StationCounts {
+    // Satellite offices and support rooms have no statistics of their own.
+    let open_stations = directory
+        .iter()
+        .filter(|station| station.kind == StationKind::Station && !station.is_retired);
+    let directory_counts = count_stations(open_stations.map(|station| Some(station.province)));
+    let precincts = regions
+        .iter()
+        .filter(|region| region.level == RegionLevel::Station);
+    let precinct_counts = count_stations(precincts.map(|region| region.province));
+    std::array::from_fn(|index| directory_counts[index].max(precinct_counts[index]))
 }
 
 /// A station is identified by name and province. Where one side lacks the province, the name

@@ -5,7 +5,7 @@ use std::{collections::HashMap, sync::LazyLock};
 use crate::services::stations::names::{collapse_whitespace, split_words};
 
 pub const MAX_CATEGORY_LENGTH: usize = 150;
-const FILLER_WORDS: [&str; 5] = ["the", "of", "and", "a", "total"];
+const FILLER_WORDS: [&str; 6] = ["the", "of", "and", "or", "a", "total"];
 
 /// Maps the key of every known spelling to the category's readable name.
 static KNOWN_NAMES: LazyLock<HashMap<String, &str>> = LazyLock::new(|| {

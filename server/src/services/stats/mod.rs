@@ -1,6 +1,7 @@
 pub mod catalog;
 pub mod category;
 pub mod correction;
+pub mod coverage;
 pub mod dataset;
 pub mod period;
 pub mod plan;

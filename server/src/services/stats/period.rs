@@ -9,17 +9,8 @@ use crate::{dto::stats::PeriodGroup, services::stations::names::split_words};
 
 const QUARTER_NAMES: [&str; 4] = ["Apr–Jun", "Jul–Sep", "Oct–Dec", "Jan–Mar"];
 const FIRST_MONTH: u16 = 4;
-const FILLER_WORDS: [&str; 9] = [
-    "fy",
-    "financial",
-    "year",
-    "to",
-    "of",
-    "st",
-    "nd",
-    "rd",
-    "th",
-];
+/// R prefixes a header that starts with a digit with `X`.
+const FILLER_WORDS: &str = "fy financial year yr y x to of st nd rd th";
 
 /// The financial year's first calendar year times 10, plus its quarter (0 for the whole year).
 /// The code orders periods by their start.
@@ -60,6 +51,14 @@ impl Period {
         }
     }
 
+    pub fn is_quarter(self) -> bool {
+        !self.0.is_multiple_of(10)
+    }
+
+    pub fn get_start_year(self) -> u16 {
+        self.0 / 10
+    }
+
     fn from_years(start_year: u16, end_year: u16, quarter: u16) -> Option<Self> {
         let start_year = expand_year(start_year);
         let period = Self::new(start_year, quarter)?;
@@ -78,14 +77,19 @@ impl Period {
         if start_year.is_some_and(|start_year| expand_year(start_year) != year) {
             return None;
         }
-        let month_offset = (start_month + 12 - FIRST_MONTH) % 12;
-        let month_count = (end_month + 12 - start_month) % 12 + 1;
         let financial_year = year - u16::from(start_month < FIRST_MONTH);
-        match (month_count, month_offset) {
-            (12, 0) => Self::new(financial_year, 0),
-            (3, 0 | 3 | 6 | 9) => Self::new(financial_year, month_offset / 3 + 1),
-            _ => None,
-        }
+        Self::new(financial_year, find_quarter(start_month, end_month)?)
+    }
+}
+
+/// Returns the quarter that the months span, or 0 for the whole financial year.
+fn find_quarter(start_month: u16, end_month: u16) -> Option<u16> {
+    let month_offset = (start_month + 12 - FIRST_MONTH) % 12;
+    let month_count = (end_month + 12 - start_month) % 12 + 1;
+    match (month_count, month_offset) {
+        (12, 0) => Some(0),
+        (3, 0 | 3 | 6 | 9) => Some(month_offset / 3 + 1),
+        _ => None,
     }
 }
 
@@ -121,7 +125,7 @@ fn tokenize_period(text: &str) -> Option<Vec<Token>> {
     TOKEN_PATTERN
         .find_iter(&split_words(text).join(" "))
         .map(|word| word.as_str())
-        .filter(|word| !FILLER_WORDS.contains(word))
+        .filter(|word| FILLER_WORDS.split(' ').all(|filler| filler != *word))
         .map(parse_token)
         .collect()
 }
@@ -156,6 +160,10 @@ impl FromStr for Period {
             [Month(start), Number(start_year), Month(end), Number(year)] => {
                 Self::from_months(start, Some(start_year), end, year)
             }
+            [Month(start), Month(end), Number(start_year), Number(year)] => {
+                find_quarter(start, end)
+                    .and_then(|quarter| Self::from_years(start_year, year, quarter))
+            }
             [Number(1900..2100)] => return Err(PeriodError::AmbiguousYear),
             [Quarter, Number(_), Number(_)] | [Number(_), Quarter, Number(_)] => {
                 return Err(PeriodError::AmbiguousQuarter);
@@ -168,7 +176,7 @@ impl FromStr for Period {
 
 impl fmt::Display for Period {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        let (start_year, quarter) = (self.0 / 10, usize::from(self.0 % 10));
+        let (start_year, quarter) = (self.get_start_year(), usize::from(self.0 % 10));
         match quarter {
             1..=3 => write!(formatter, "{} {start_year}", QUARTER_NAMES[quarter - 1]),
             4 => write!(formatter, "{} {}", QUARTER_NAMES[3], start_year + 1),
@@ -195,6 +203,7 @@ mod tests {
             "FY2024/25",
             "24/25",
             "2024_2025",
+            "X2024.2025",
             "April 2024 to March 2025",
             "1 April 2024 - 31 March 2025",
         ] {
@@ -207,6 +216,7 @@ mod tests {
         for text in [
             "January 2025 to \r\nMarch 2025",
             "JAN-MAR 2025",
+            "January to March 2024_25",
             "Q4 2024/25",
             "2024-2025 Q4",
             "4th quarter 2024/2025",

@@ -6,7 +6,7 @@ use crate::{
 };
 
 const COUNTRY_NAME: &str = "South Africa";
-const COUNTRY_KEYS: [&str; 9] = [
+const COUNTRY_KEYS: [&str; 7] = [
     "southafrica",
     "republicofsouthafrica",
     "za",
@@ -14,8 +14,6 @@ const COUNTRY_KEYS: [&str; 9] = [
     "rsa",
     "sa",
     "national",
-    "nationaltotal",
-    "rsatotal",
 ];
 
 #[derive(Clone, Debug, PartialEq, Eq)]

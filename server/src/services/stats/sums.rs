@@ -3,7 +3,12 @@
 use std::collections::{BTreeMap, HashMap, HashSet};
 
 use super::{
-    dataset::{COUNTRY_INDEX, Count, CountKey, Dataset, is_station_index, list_parent_indexes},
+    catalog::Catalog,
+    coverage::{CoverageGap, list_coverage_gaps},
+    dataset::{
+        COUNTRY_INDEX, Count, CountKey, Dataset, FIRST_STATION_INDEX, is_station_index,
+        list_parent_indexes,
+    },
     period::Period,
 };
 use crate::entities::province::Province;
@@ -14,6 +19,10 @@ pub struct Sums {
     pub counts: Vec<Count>,
     /// The totals that are left out, each with the number of stations that lack the count.
     pub incomplete_totals: Vec<(CountKey, u32)>,
+    /// Each rules out the totals of its region, and the national ones, in its period.
+    pub coverage_gaps: Vec<CoverageGap>,
+    /// The number of totals that `coverage_gaps` rule out.
+    pub uncovered_total_count: usize,
     /// Names of stations whose province is unknown. One is enough to rule out provincial sums.
     pub stations_without_province: Vec<String>,
 }
@@ -53,11 +62,12 @@ impl Subtotals {
     }
 }
 
-/// Sums the stations of `dataset`; `provinces` holds the province of each of its regions.
+/// Sums the stations of `dataset`.
 ///
 /// A total is complete if every station that appears in its period has a count for its category.
-/// A station with no row in a period did not exist then. A published total is never summed.
-pub fn sum_stations(dataset: &Dataset, provinces: &[Option<Province>]) -> Sums {
+/// A station with no row in a period did not exist then, unless so many lack one that the period
+/// has a coverage gap. A published total is never summed.
+pub fn sum_stations(dataset: &Dataset, catalog: &Catalog) -> Sums {
     let mut sums = Sums::default();
     let mut published_keys = HashSet::new();
     let mut subtotals: HashMap<Option<Province>, Subtotals> = HashMap::new();
@@ -71,7 +81,7 @@ pub fn sum_stations(dataset: &Dataset, provinces: &[Option<Province>]) -> Sums {
             );
             continue;
         }
-        let province = provinces[key.region_index as usize];
+        let province = catalog.provinces[key.region_index as usize];
         if province.is_none() {
             sums.stations_without_province
                 .push(dataset.get_region(key).name.clone());
@@ -101,10 +111,22 @@ pub fn sum_stations(dataset: &Dataset, provinces: &[Option<Province>]) -> Sums {
         }
     }
 
+    sums.coverage_gaps = list_coverage_gaps(
+        (COUNTRY_INDEX..FIRST_STATION_INDEX).filter(is_summable),
+        &station_counts,
+        &catalog.stored_station_counts,
+    );
+    let uncovered_regions: HashSet<(u32, Period)> = (sums.coverage_gaps.iter())
+        .flat_map(|gap| [(gap.region_index, gap.period), (COUNTRY_INDEX, gap.period)])
+        .collect();
     for (key, total) in totals
         .into_iter()
         .filter(|(key, _)| !published_keys.contains(key))
     {
+        if uncovered_regions.contains(&(key.region_index, key.period)) {
+            sums.uncovered_total_count += 1;
+            continue;
+        }
         let missing_count = station_counts[&(key.region_index, key.period)] - total.station_count;
         match u32::try_from(total.value) {
             Ok(value) if missing_count == 0 => sums.counts.push(Count {

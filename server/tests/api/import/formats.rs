@@ -20,6 +20,8 @@ fn list_variants(table: &str) -> Vec<String> {
         table.replace(',', " , "),
         table.replace(',', "\t"),
         table.replace("Karee", "Karee (Gauteng)\0"),
+        format!("{table}\nSource: SAPS\n* Provisional"),
+        table.replace("Latitude", "Latitude (decimal degrees)"),
         table.to_uppercase(),
         table.to_lowercase(),
         table.replace("1234", "1 234"),

@@ -5,6 +5,8 @@ mod jobs;
 mod limits;
 mod real_files;
 mod stations;
+mod stats_coverage;
+mod stats_headers;
 mod stats_invalid;
 mod stats_layouts;
 mod stats_sums;

@@ -109,15 +109,11 @@ async fn check_stats_files(files: &[StatsFile]) {
     }
 }
 
+/// The workbook shares no period with another file, so the next test covers it.
 #[tokio::test]
 #[ignore = "reads TEST_DATA_DIRECTORY"]
-async fn each_statistics_file_gives_its_counts() {
-    for file in [
-        PERIODS_ACROSS,
-        CATEGORIES_ACROSS,
-        ONE_COUNT_A_ROW,
-        QUARTERLY_WORKBOOK,
-    ] {
+async fn each_annual_file_gives_its_counts() {
+    for file in [PERIODS_ACROSS, CATEGORIES_ACROSS, ONE_COUNT_A_ROW] {
         check_stats_files(&[file]).await;
     }
 }

@@ -27,7 +27,11 @@ async fn invalid_cells_are_reported_with_row_column_and_cause() {
             "B (Province)",
             "differs from the province in brackets",
         ),
-        (",GP,Murder,1,2", "A (Station)", "The cell is empty."),
+        (
+            ",GP,Murder,1,2",
+            "A (Station)",
+            "The cell is empty. If it is merged",
+        ),
         (
             "Tamboti,GP,#REF!,1,2",
             "C (Category)",

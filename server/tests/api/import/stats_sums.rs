@@ -48,6 +48,38 @@ async fn published_row_in_the_same_file_wins() {
 }
 
 #[tokio::test]
+async fn total_row_that_names_its_region_is_published() {
+    for rows in [
+        "Gauteng total,Gauteng,Murder,31,\nTotal: South Africa,,Murder,36,",
+        ",Gauteng Total,Murder,31,\n,South Africa,Murder,36,",
+    ] {
+        let publisher = TestPublisher::start().await;
+        publisher
+            .import_stats(format!("{STATION_COUNTS}{rows}"))
+            .await;
+
+        assert_eq!(
+            publisher.get_murders("province", "GP").await,
+            ["2023/24: 31"]
+        );
+        assert_eq!(publisher.get_murders("national", "").await, ["2023/24: 36"]);
+    }
+}
+
+#[tokio::test]
+async fn total_over_periods_is_ignored() {
+    let publisher = TestPublisher::start().await;
+    publisher
+        .import_and_sum("Station,Year,Murder\nKaree,2023/24,5\nKaree,Total,5")
+        .await;
+
+    assert_eq!(
+        publisher.get_murders("national", "").await,
+        ["2023/24: 5 (sum)"]
+    );
+}
+
+#[tokio::test]
 async fn published_row_wins_whichever_file_comes_first() {
     for files in [
         [PUBLISHED_TOTAL, STATION_COUNTS],

@@ -16,6 +16,7 @@ use super::{
     rows::{RowError, add_issue, read_data_rows},
     run_parser,
     source::Source,
+    table::Row,
     wording::join_examples,
 };
 use crate::{
@@ -104,6 +105,9 @@ fn read_records(
     let mut row_numbers = HashMap::new();
     let mut warnings = ImportIssues::default();
     let report = read_data_rows(&mut source, request, |columns, row| {
+        if is_footnote(row) {
+            return Err(RowError::Ignored("a note"));
+        }
         let (record, row_warnings) = StationRecord::read(columns, row)?;
         let first_number = *row_numbers
             .entry((record.name_key.clone(), record.province))
@@ -122,6 +126,13 @@ fn read_records(
         Ok(())
     })?;
     Ok((records, ImportReport { warnings, ..report }))
+}
+
+/// Whether `row` is one cell such as "Source: SAPS". A lone name is an invalid station instead.
+fn is_footnote(row: &Row) -> bool {
+    let mut cells = row.cells.iter().filter(|cell| !cell.trim().is_empty());
+    let is_note = |cell: &str| cell.contains(':') || cell.starts_with('*');
+    cells.next().is_some_and(is_note) && cells.next().is_none()
 }
 
 /// Returns the new and changed stations, and `report` with the comparison added.

@@ -59,11 +59,15 @@ fn split_numbers(cell: &str) -> Vec<String> {
     static PAIR: LazyLock<Regex> = LazyLock::new(|| {
         Regex::new(r"^(0(?:[ -]?[0-9]){9})\s+(0(?:[ -]?[0-9]){9})$").expect("the pattern is valid")
     });
+    // A number saved as a decimal. The phone parser would read its fraction as further digits.
+    static DECIMAL: LazyLock<Regex> =
+        LazyLock::new(|| Regex::new(r"^([0-9]+)[.,]0+$").expect("the pattern is valid"));
     if is_missing_value(cell) {
         return Vec::new();
     }
+    let cell = DECIMAL.replace(cell, "$1");
     let parts = SEPARATOR
-        .split(cell)
+        .split(&cell)
         .map(str::trim)
         .filter(|part| !part.is_empty());
     parts

@@ -39,12 +39,15 @@ pub fn read_position(columns: &Columns, row: &Row) -> Result<(f64, f64), ImportI
     Ok((lat, lng))
 }
 
-/// Parses `-26.2041`, `−26,2041` or `26.2041° S`.
+/// Parses `-26.2041`, `−26,2041`, `26.2041° S` or `S26.2041`.
 fn parse_degrees(text: &str) -> Option<f64> {
     let text = text.replace('−', "-").replace(',', ".").replace('°', " ");
-    let text = match text.strip_suffix(['S', 's']) {
-        Some(magnitude) => format!("-{magnitude}"),
-        None => text.strip_suffix(['E', 'e']).unwrap_or(&text).to_owned(),
+    let text = match text
+        .strip_suffix(['S', 's'])
+        .or(text.strip_prefix(['S', 's']))
+    {
+        Some(magnitude) => format!("-{}", magnitude.trim()),
+        None => text.trim_matches(['E', 'e']).to_owned(),
     };
     text.trim()
         .parse()
@@ -58,7 +61,13 @@ mod tests {
 
     #[test]
     fn notations_give_the_same_degrees() {
-        for text in ["-26.2041", "−26,2041", "26.2041° S", "-2.62041E+01"] {
+        for text in [
+            "-26.2041",
+            "−26,2041",
+            "26.2041° S",
+            "S 26.2041",
+            "-2.62041E+01",
+        ] {
             assert_eq!(parse_degrees(text), Some(-26.2041), "{text}");
         }
     }

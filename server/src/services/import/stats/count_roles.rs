@@ -1,21 +1,16 @@
-//! Proposes the roles that a statistics table's headers do not settle by name.
+//! Proposes the columns of counts of a table with periods or categories across.
 
-use super::count_cell::{CountError, parse_count};
+use super::key_roles::holds_counts;
 use crate::{
     dto::import::ColumnRole,
     services::{
-        import::{
-            headers::can_name_category,
-            table::{Row, is_true_of_most_cells},
-        },
-        stations::names::{parse_province, to_name_key},
-        stats::{category::Category, period::Period, region::is_country_name},
+        import::{headers::can_name_category, table::Row},
+        stats::{category::Category, period::Period},
     },
 };
 
-/// `roles` holds the role that each header names, and `rows` the first rows below `header`.
+/// `roles` holds the roles of the key columns, and `rows` the first rows below `header`.
 pub fn propose_count_roles(roles: &mut [ColumnRole], header: &Row, rows: &[Row]) {
-    narrow_region_role(roles, header, rows);
     let has_category = roles.contains(&ColumnRole::Category);
     let has_period = roles.contains(&ColumnRole::Period) || roles.contains(&ColumnRole::Quarter);
     let is_count_column =
@@ -52,27 +47,4 @@ pub fn propose_count_roles(roles: &mut [ColumnRole], header: &Row, rows: &[Row])
             *column_role = ColumnRole::Ignored;
         }
     }
-}
-
-/// Gives a "Geography" column of provinces the province role, under which a misspelt province is
-/// an invalid row and not a new station.
-fn narrow_region_role(roles: &mut [ColumnRole], header: &Row, rows: &[Row]) {
-    let Some(index) = roles.iter().position(|&role| role == ColumnRole::Region) else {
-        return;
-    };
-    let can_hold_stations = roles.contains(&ColumnRole::Level)
-        || roles.contains(&ColumnRole::Province)
-        || to_name_key(header.get_cell(index)).contains("station");
-    let is_province_or_country =
-        |cell: &str| parse_province(cell).is_some() || is_country_name(cell);
-    if !can_hold_stations && is_true_of_most_cells(rows, index, is_province_or_country) {
-        roles[index] = ColumnRole::Province;
-    }
-}
-
-/// A few bad cells must not hide a column: they are reported once it is read.
-fn holds_counts(rows: &[Row], index: usize) -> bool {
-    is_true_of_most_cells(rows, index, |cell| {
-        parse_count(cell, true) != Err(CountError::Invalid)
-    })
 }

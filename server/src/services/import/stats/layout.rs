@@ -1,18 +1,9 @@
 //! The three layouts of a statistics table: one count a row, periods across, categories across.
 
-use std::sync::LazyLock;
-
-use regex::Regex;
-
 use crate::{
     dto::import::{ColumnAssignment, ColumnRole},
     services::{
-        import::{
-            FileError,
-            columns::Columns,
-            table::{Row, is_missing_value},
-            wording::quote_text,
-        },
+        import::{FileError, columns::Columns, table::is_text_value, wording::quote_text},
         stats::{
             category::{Category, MAX_CATEGORY_LENGTH},
             period::{Period, PeriodError},
@@ -36,48 +27,6 @@ pub struct Layout {
     pub name: &'static str,
     /// Each with its column index.
     pub count_columns: Vec<(usize, CountHeader)>,
-}
-
-pub fn check_layout(columns: &Columns, sample_rows: &[Row]) -> Result<(), FileError> {
-    resolve_layout(columns)?;
-    check_no_months(columns, sample_rows)
-}
-
-/// A month's count must not pass for that of its year or quarter.
-fn check_no_months(columns: &Columns, sample_rows: &[Row]) -> Result<(), FileError> {
-    if let Some(index) = columns
-        .header
-        .cells
-        .iter()
-        .position(|header| header.trim().eq_ignore_ascii_case("month"))
-    {
-        let column = columns.describe_column(index);
-        return Err(FileError(format!(
-            "Column {column} holds months. Only financial years and quarters can be imported."
-        )));
-    }
-    // In a table of months, 2011-12 is December 2011 and not a financial year.
-    static ISO_MONTH: LazyLock<Regex> = LazyLock::new(|| {
-        Regex::new("^[0-9]{4}[-/](0[1-9]|1[0-2])$").expect("the pattern is valid")
-    });
-    let period_cells = sample_rows
-        .iter()
-        .map(|row| columns.get_cell(row, ColumnRole::Period));
-    let (years, months): (Vec<&str>, Vec<&str>) = (columns
-        .header
-        .cells
-        .iter()
-        .map(str::trim)
-        .chain(period_cells))
-    .filter(|text| ISO_MONTH.is_match(text))
-    .partition(|text| text.parse::<Period>().is_ok());
-    match years.first().zip(months.first()) {
-        Some((year, month)) => Err(FileError(format!(
-            "The table has months such as {month}, so {year} could be a month too. Write \
-             financial years in full, as in 2011/2012."
-        ))),
-        None => Ok(()),
-    }
 }
 
 pub fn resolve_layout(columns: &Columns) -> Result<Layout, FileError> {
@@ -172,9 +121,7 @@ fn parse_count_header(
 pub fn parse_category(text: &str) -> Result<Category, String> {
     let category = Category::parse(text);
     // A cell that starts with # is a spreadsheet error, such as #REF!.
-    let is_name =
-        text.contains(char::is_alphabetic) && !text.starts_with('#') && !is_missing_value(text);
-    if !is_name || category.key.is_empty() {
+    if !is_text_value(text) || text.starts_with('#') || category.key.is_empty() {
         return Err("is not the name of a crime category".to_owned());
     }
     if category.name.chars().count() > MAX_CATEGORY_LENGTH {

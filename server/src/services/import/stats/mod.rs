@@ -1,18 +1,21 @@
 //! Import of crime statistics.
 
+mod checks;
 mod count_cell;
 mod count_roles;
 mod duplicates;
+mod key_roles;
 mod layout;
 mod notes;
 mod reader;
 mod region_cells;
+mod series_cells;
 
 use std::sync::Arc;
 
 pub use self::{
-    count_roles::propose_count_roles,
-    layout::{EXPECTED_LAYOUT, check_layout},
+    checks::check_layout, count_roles::propose_count_roles, key_roles::propose_key_roles,
+    layout::EXPECTED_LAYOUT,
 };
 use self::{duplicates::remove_duplicate_counts, layout::resolve_layout, reader::CountReader};
 use super::{
@@ -64,7 +67,7 @@ pub async fn import_stats(
     let catalog = Catalog::load(reader, &dataset).await?;
     let mut sums = Vec::new();
     if settings.sum_stations && is_summable {
-        let station_sums = sum_stations(&dataset, &catalog.provinces);
+        let station_sums = sum_stations(&dataset, &catalog);
         report
             .notes
             .extend(notes::describe_sums(&station_sums, &dataset));

@@ -91,6 +91,9 @@ pub fn describe_sums(sums: &Sums, dataset: &Dataset) -> Vec<String> {
             format_count(province_count, "province")
         ));
     }
+    if sums.uncovered_total_count > 0 {
+        notes.push(describe_coverage_gaps(sums, dataset));
+    }
     if !sums.stations_without_province.is_empty() {
         notes.push(format!(
             "Provincial totals are left out, because the province of {} is unknown: {}.",
@@ -116,6 +119,28 @@ pub fn describe_sums(sums: &Sums, dataset: &Dataset) -> Vec<String> {
         ));
     }
     notes
+}
+
+fn describe_coverage_gaps(sums: &Sums, dataset: &Dataset) -> String {
+    let gaps_by_region = (sums.coverage_gaps).chunk_by(|a, b| a.region_index == b.region_index);
+    let examples = gaps_by_region.map(|gaps| {
+        let gap = &gaps[0];
+        let name = &dataset.regions[gap.region_index as usize].name;
+        match gap.station_count {
+            0 => format!("{name} has none in {}", gap.period),
+            count => format!(
+                "{name} has {} of about {} in {}",
+                format_number(count),
+                format_number(gap.expected_count),
+                gap.period
+            ),
+        }
+    });
+    format!(
+        "Left out {}, because the file lacks stations: {}.",
+        format_count(sums.uncovered_total_count, "total"),
+        join_examples(examples, MAX_LISTED_NAMES),
+    )
 }
 
 pub fn add_comparison(report: &mut ImportReport, comparison: &Comparison, dataset: &Dataset) {

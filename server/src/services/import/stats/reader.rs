@@ -4,23 +4,21 @@ use std::collections::HashMap;
 
 use super::{
     count_cell::parse_count,
-    layout::{CountHeader, Layout, parse_category},
+    layout::{CountHeader, Layout},
     region_cells::{TOTAL_ROW, is_total_label, read_region},
+    series_cells::{PERIOD_ROLES, read_category, read_period},
 };
 use crate::{
     dto::import::ColumnRole,
     services::{
         import::{
             FileError,
-            columns::Columns,
+            columns::{Columns, EMPTY_CELL},
             limits::{MAX_CATEGORY_COUNT, MAX_CRIME_COUNTS, MAX_STATION_COUNT},
             rows::RowError,
             table::Row,
-            wording::quote_text,
         },
-        stations::names::to_name_key,
         stats::{
-            category::Category,
             dataset::{Count, CountKey, Dataset, FIRST_STATION_INDEX},
             period::Period,
         },
@@ -28,7 +26,6 @@ use crate::{
 };
 
 const REGION_ROLES: [ColumnRole; 3] = [ColumnRole::Level, ColumnRole::Region, ColumnRole::Province];
-const PERIOD_ROLES: [ColumnRole; 2] = [ColumnRole::Quarter, ColumnRole::Period];
 const KEY_ROLES: [ColumnRole; 6] = [
     ColumnRole::Level,
     ColumnRole::Region,
@@ -143,16 +140,24 @@ impl CountReader {
         }
         match self.read_row_key(columns, row) {
             Ok(row_key) => self.read_counts(columns, row, row_key),
-            Err(RowError::Invalid(_)) if self.is_total_row(row) => Err(TOTAL_ROW),
-            Err(error) => {
-                self.has_unidentified_rows |= matches!(error, RowError::Invalid(_));
-                Err(error)
+            Err(RowError::Invalid(_)) if self.is_total_row(columns, row) => Err(TOTAL_ROW),
+            Err(RowError::Invalid(mut issue)) => {
+                self.has_unidentified_rows = true;
+                if issue.cause == EMPTY_CELL {
+                    issue.cause += " If it is merged or means “as above”, fill it in on every row.";
+                }
+                Err(issue.into())
             }
+            Err(error) => Err(error),
         }
     }
 
-    /// Whether the only key cell that is not empty says "Total".
-    fn is_total_row(&self, row: &Row) -> bool {
+    /// Whether the region, the period, or the only key cell that is not empty says "Total".
+    fn is_total_row(&self, columns: &Columns, row: &Row) -> bool {
+        let mut roles = [ColumnRole::Region].into_iter().chain(PERIOD_ROLES);
+        if roles.any(|role| is_total_label(columns.get_cell(row, role))) {
+            return true;
+        }
         let mut cells = self
             .key_indexes
             .iter()
@@ -245,47 +250,4 @@ fn check_limit(index: usize, limit: usize, plural_noun: &str) -> Result<(), RowE
     } else {
         Err(RowError::from_exceeded_limit(limit, plural_noun))
     }
-}
-
-fn read_category(columns: &Columns, row: &Row) -> Result<Category, RowError> {
-    let cell = columns.get_cell(row, ColumnRole::Category);
-    // Categories overlap, so their sum is no count of crimes.
-    if matches!(
-        to_name_key(cell).as_str(),
-        "total" | "totals" | "subtotal" | "grandtotal"
-    ) {
-        return Err(TOTAL_ROW);
-    }
-    parse_category(cell).map_err(|predicate| {
-        columns
-            .reject_role(row, ColumnRole::Category, predicate)
-            .into()
-    })
-}
-
-fn read_period(columns: &Columns, row: &Row) -> Result<Period, RowError> {
-    let [quarter, period] = PERIOD_ROLES.map(|role| columns.get_cell(row, role));
-    let prefix = if quarter.parse::<u8>().is_ok() {
-        "Q"
-    } else {
-        ""
-    };
-    let parsed = format!("{prefix}{quarter} {period}")
-        .parse::<Period>()
-        .or_else(|error| quarter.parse().map_err(|_| error));
-    let issue = match parsed {
-        // Without its quarter, a quarter's count would pass for that of the whole year.
-        _ if quarter.is_empty() && columns.has_role(ColumnRole::Quarter) => {
-            columns.reject_role(row, ColumnRole::Quarter, "")
-        }
-        Ok(period) => return Ok(period),
-        Err(error) if quarter.is_empty() => columns.reject_role(row, ColumnRole::Period, error),
-        Err(error) if period.is_empty() => columns.reject_role(row, ColumnRole::Quarter, error),
-        Err(error) => columns.reject_role(
-            row,
-            ColumnRole::Quarter,
-            format!("with {} {error}", quote_text(period)),
-        ),
-    };
-    Err(issue.into())
 }

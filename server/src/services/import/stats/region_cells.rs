@@ -22,14 +22,25 @@ const TOTAL_WORDS: [&str; 4] = ["total", "totals", "subtotal", "totaal"];
 /// Whether `cell` is a label such as "Total", "Grand total", "Gauteng total" or "All stations".
 pub fn is_total_label(cell: &str) -> bool {
     let words = split_words(cell);
-    let has_total_word = words
-        .iter()
-        .any(|word| TOTAL_WORDS.contains(&word.as_str()));
     let covers_all = matches!(
         words.concat().as_str(),
         "all" | "allstations" | "allprovinces"
     );
-    covers_all || (has_total_word && !is_country_name(cell))
+    covers_all
+        || words
+            .iter()
+            .any(|word| TOTAL_WORDS.contains(&word.as_str()))
+}
+
+/// Returns the country or province that `cell` names, also as in "Gauteng total".
+fn parse_parent_region(cell: &str) -> Option<Region> {
+    let mut words = split_words(cell);
+    words.retain(|word| !TOTAL_WORDS.contains(&word.as_str()));
+    let name = words.concat();
+    if is_country_name(&name) {
+        return Some(Region::for_country());
+    }
+    parse_province(&name).map(Region::for_province)
 }
 
 pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {
@@ -37,8 +48,13 @@ pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {
     let name = columns.get_cell(row, ColumnRole::Region);
     // A provincial row can leave the station column empty or write "Total" in it.
     let is_unnamed = name.is_empty() || is_total_label(name);
-    let is_named_by_province = !columns.has_role(ColumnRole::Region)
-        || (is_unnamed && stated_level == Some(RegionLevel::Province));
+    let province_cell = columns.get_cell(row, ColumnRole::Province);
+    let is_total_row = stated_level.map_or_else(
+        || is_country_name(province_cell) || is_total_label(province_cell),
+        |level| level == RegionLevel::Province,
+    );
+    let is_named_by_province =
+        !columns.has_role(ColumnRole::Region) || (is_unnamed && is_total_row);
     let name_role = if is_named_by_province && columns.has_role(ColumnRole::Province) {
         ColumnRole::Province
     } else {
@@ -49,10 +65,9 @@ pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {
     match level {
         RegionLevel::National => Ok(Region::for_country()),
         RegionLevel::Province if columns.has_role(name_role) => {
-            match parse_province(columns.get_cell(row, name_role)) {
-                Some(province) => Ok(Region::for_province(province)),
-                None => Err(columns.reject_role(row, name_role, NOT_A_PROVINCE).into()),
-            }
+            parse_parent_region(columns.get_cell(row, name_role))
+                .filter(|region| region.level == level)
+                .ok_or_else(|| columns.reject_role(row, name_role, NOT_A_PROVINCE).into())
         }
         RegionLevel::Station if is_total_label(name) => Err(TOTAL_ROW),
         RegionLevel::Station if columns.has_role(ColumnRole::Region) => {
@@ -69,18 +84,29 @@ pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {
     }
 }
 
+fn parse_level(cell: &str) -> Option<RegionLevel> {
+    match to_name_key(cell).as_str() {
+        "national" | "country" | "rsa" => Some(RegionLevel::National),
+        "province" | "provincial" => Some(RegionLevel::Province),
+        "station" | "policestation" | "precinct" => Some(RegionLevel::Station),
+        _ => None,
+    }
+}
+
+pub fn is_level_name(cell: &str) -> bool {
+    parse_level(cell).is_some() || DISTRICT_WORDS.contains(&to_name_key(cell).as_str())
+}
+
 fn read_level(columns: &Columns, row: &Row) -> Result<Option<RegionLevel>, RowError> {
     if !columns.has_role(ColumnRole::Level) {
         return Ok(None);
     }
     let cell = columns.get_cell(row, ColumnRole::Level);
-    match to_name_key(cell).as_str() {
-        "national" | "country" | "rsa" => Ok(Some(RegionLevel::National)),
-        "province" | "provincial" => Ok(Some(RegionLevel::Province)),
-        "station" | "policestation" | "precinct" => Ok(Some(RegionLevel::Station)),
-        key if DISTRICT_WORDS.contains(&key) => Err(DISTRICT_ROW),
-        _ if is_total_label(cell) => Err(TOTAL_ROW),
-        _ => Err(columns
+    match parse_level(cell) {
+        Some(level) => Ok(Some(level)),
+        None if is_level_name(cell) => Err(DISTRICT_ROW),
+        None if is_total_label(cell) => Err(TOTAL_ROW),
+        None => Err(columns
             .reject_role(
                 row,
                 ColumnRole::Level,
@@ -97,8 +123,15 @@ fn infer_level(
     name_role: ColumnRole,
 ) -> Result<RegionLevel, RowError> {
     let name = columns.get_cell(row, name_role);
-    if is_country_name(name) {
-        return Ok(RegionLevel::National);
+    // KwaZulu-Natal has a station named Mpumalanga, which its province cell tells apart.
+    let row_province = parse_province(columns.get_cell(row, ColumnRole::Province));
+    if let Some(region) = parse_parent_region(name)
+        && region
+            .province
+            .zip(row_province)
+            .is_none_or(|(a, b)| a == b)
+    {
+        return Ok(region.level);
     }
     if is_total_label(name) {
         return Err(TOTAL_ROW);
@@ -109,11 +142,7 @@ fn infer_level(
     {
         return Err(DISTRICT_ROW);
     }
-    // KwaZulu-Natal has a station named Mpumalanga, which its province cell tells apart.
-    let row_province = parse_province(columns.get_cell(row, ColumnRole::Province));
-    let is_province = parse_province(name)
-        .is_some_and(|province| row_province.is_none_or(|other| other == province));
-    Ok(if is_province || name_role == ColumnRole::Province {
+    Ok(if name_role == ColumnRole::Province {
         RegionLevel::Province
     } else {
         RegionLevel::Station

@@ -130,6 +130,11 @@ pub fn is_missing_value(cell: &str) -> bool {
         .any(|marker| marker.eq_ignore_ascii_case(cell))
 }
 
+/// Whether the trimmed `cell` holds words, as opposed to a number or no value.
+pub fn is_text_value(cell: &str) -> bool {
+    cell.contains(char::is_alphabetic) && !is_missing_value(cell)
+}
+
 /// Whether more than half of the values in column `index` satisfy `predicate`.
 pub fn is_true_of_most_cells(rows: &[Row], index: usize, predicate: impl Fn(&str) -> bool) -> bool {
     let cells = || {
