@@ -100,17 +100,17 @@ async fn malformed_phone_is_reported_and_does_not_cost_the_station() {
 }
 
 #[tokio::test]
-async fn fraction_of_a_phone_saved_as_a_decimal_is_not_a_digit() {
+async fn phone_saved_as_a_number_neither_loses_nor_gains_digits() {
     let publisher = TestPublisher::start().await;
     publisher
         .import_stations(format!(
-            "{HEADER},Phone 1,Phone 2\nKaree,GP,-26.1,28.1,115550101.0,11555010.0"
+            "{HEADER},Phone 1,Phone 2\nKaree,GP,-26.1,28.1,275550101.0,11555010.0"
         ))
         .await;
 
     assert_eq!(
         publisher.list_items("/stations").await[0]["phones"],
-        json!(["+27115550101"])
+        json!(["+27275550101"])
     );
 }
 

@@ -59,15 +59,14 @@ fn split_numbers(cell: &str) -> Vec<String> {
     static PAIR: LazyLock<Regex> = LazyLock::new(|| {
         Regex::new(r"^(0(?:[ -]?[0-9]){9})\s+(0(?:[ -]?[0-9]){9})$").expect("the pattern is valid")
     });
-    // A number saved as a decimal. The phone parser would read its fraction as further digits.
-    static DECIMAL: LazyLock<Regex> =
-        LazyLock::new(|| Regex::new(r"^([0-9]+)[.,]0+$").expect("the pattern is valid"));
     if is_missing_value(cell) {
         return Vec::new();
     }
-    let cell = DECIMAL.replace(cell, "$1");
+    if let Some(number) = restore_numeric_phone(cell) {
+        return vec![number];
+    }
     let parts = SEPARATOR
-        .split(&cell)
+        .split(cell)
         .map(str::trim)
         .filter(|part| !part.is_empty());
     parts
@@ -76,6 +75,19 @@ fn split_numbers(cell: &str) -> Vec<String> {
             None => vec![part.to_owned()],
         })
         .collect()
+}
+
+/// Restores a phone that a program saved as a number, without its leading zero or with `.0`. The
+/// phone parser would read area code 027 as the country code, and the fraction as a last digit.
+fn restore_numeric_phone(cell: &str) -> Option<String> {
+    const DIGIT_COUNT_AFTER_ZERO: usize = 9;
+    static NUMBER: LazyLock<Regex> =
+        LazyLock::new(|| Regex::new("^([1-9][0-9]*)(?:[.,]0+)?$").expect("the pattern is valid"));
+    let digits = &NUMBER.captures(cell)?[1];
+    Some(match digits.len() {
+        DIGIT_COUNT_AFTER_ZERO => format!("0{digits}"),
+        _ => digits.to_owned(),
+    })
 }
 
 #[cfg(test)]
