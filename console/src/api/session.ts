@@ -1,3 +1,4 @@
+import { notifications } from '@mantine/notifications';
 import type { Credentials, StaffSession } from '@qapha/api-types';
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
@@ -15,6 +16,7 @@ function clearDataOfOtherSession(queryClient: QueryClient, session: StaffSession
   if (previous?.id === session?.id && previous?.role === session?.role) return;
   queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== SESSION_KEY[0] });
   queryClient.getMutationCache().clear();
+  notifications.clean();
 }
 
 export function storeSession(queryClient: QueryClient, session: StaffSession | null): void {
@@ -57,7 +59,7 @@ export function useSignIn() {
 export function useSignOut() {
   return useMutation({
     mutationFn: () => unwrapResponse(api.DELETE('/staff/sessions/current')),
-    // A page load discards everything in memory, and the URL with its search text.
+    // A page load discards everything in memory, and the URL of the open record.
     onSuccess: () => window.location.replace(import.meta.env.BASE_URL),
   });
 }

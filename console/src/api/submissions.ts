@@ -35,6 +35,22 @@ export function useSubmission(id: string) {
   return useQuery(getSubmissionQuery(id));
 }
 
+/** The page of a long thread that ends before the message at position `before`. */
+export function useThreadPage(id: string, before: number) {
+  return useQuery({
+    queryKey: ['threadPage', id, before],
+    queryFn: ({ signal }) =>
+      unwrapResponse(
+        api.GET('/staff/submissions/{id}/thread', {
+          params: { path: { id }, query: { before } },
+          signal,
+        }),
+      ),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
 export function getPhotoUrl(submissionId: string, photoId: string): string {
   return `/staff/submissions/${submissionId}/photos/${photoId}`;
 }

@@ -7,8 +7,9 @@ import {
   mdiMessageTextOutline,
   mdiViewDashboardOutline,
 } from '@mdi/js';
+import type { StaffRole } from '@qapha/api-types';
 
-import { COMPLAINT_ROLES, TIP_OFF_ROLES } from '@/utils/roles';
+import { COMPLAINT_ROLES, PUBLISHING_ROLES, TIP_OFF_ROLES } from '@/utils/roles';
 
 import { PUBLISH_SECTIONS } from './publishSections';
 import { createLazyRoute, type Section } from './section';
@@ -103,10 +104,22 @@ const MANAGE_SECTIONS: Section[] = [
   },
 ];
 
-export const SECTION_GROUPS: { heading?: string; sections: Section[] }[] = [
-  { sections: TRIAGE_SECTIONS },
-  { heading: 'Publish', sections: PUBLISH_SECTIONS },
-  { heading: 'Manage', sections: MANAGE_SECTIONS },
-];
+export const SECTIONS = [...TRIAGE_SECTIONS, ...PUBLISH_SECTIONS, ...MANAGE_SECTIONS];
 
-export const SECTIONS = SECTION_GROUPS.flatMap((group) => group.sections);
+/** Returns the sidebar's groups, with only the sections that `role` may open. */
+export function listSectionGroups(role: StaffRole): { heading?: string; sections: Section[] }[] {
+  const groups = [
+    { sections: TRIAGE_SECTIONS },
+    {
+      heading: PUBLISHING_ROLES.includes(role) ? 'Publish' : 'Look up',
+      sections: PUBLISH_SECTIONS,
+    },
+    { heading: 'Manage', sections: MANAGE_SECTIONS },
+  ];
+  return groups
+    .map(({ heading, sections }) => ({
+      heading,
+      sections: sections.filter(({ roles }) => roles.includes(role)),
+    }))
+    .filter(({ sections }) => sections.length > 0);
+}

@@ -1,8 +1,10 @@
+import { notificationsStore } from '@mantine/notifications';
 import { beforeEach, expect, test } from 'vitest';
 
 import { ApiError } from '@/api/problem';
 import { createQueryClient } from '@/api/queryClient';
 import { SESSION_KEY, storeSession } from '@/api/session';
+import { showWarning } from '@/utils/notifications';
 
 const SESSION = { id: 'staff-1', role: 'admin' };
 const RECORD_KEY = ['submissions', 'detail', 'record-1'];
@@ -37,4 +39,12 @@ test('a refreshed session of the same person keeps the cache', () => {
   storeSession(queryClient, { ...SESSION, name: 'New name' });
 
   expect(queryClient.getQueryData(RECORD_KEY)).toBe('Citizen text');
+});
+
+test('the end of a session removes its notifications', () => {
+  showWarning('Not closed: TP7K2M9Q');
+
+  storeSession(queryClient, null);
+
+  expect(notificationsStore.getState().notifications).toEqual([]);
 });

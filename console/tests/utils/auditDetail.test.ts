@@ -13,3 +13,9 @@ test('free text in a detail is unchanged', () => {
     'other high court',
   );
 });
+
+test('a photo id is shortened', () => {
+  const entry = { action: 'photoViewed', detail: '3fa85f64-5717-4562-b3fc-2c963f66afa6' };
+
+  expect(formatAuditDetail(entry)).toBe('Photo 3fa85f');
+});

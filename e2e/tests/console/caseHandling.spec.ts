@@ -10,6 +10,7 @@ import {
   getRows,
   getThread,
   openRecord,
+  searchFor,
   sendReply,
 } from './support/inbox';
 import { createComplaint, createTipOff, createUniqueWord } from './support/records';
@@ -95,7 +96,9 @@ test('bulk spam closure skips a record that changed after it was selected', asyn
   const description = `Buy cheap airtime today with code ${word}.`;
   const records = await Promise.all([1, 2, 3].map(() => createTipOff(backend, { description })));
   const page = await openConsole('operator');
-  await page.goto(`/console/tip-offs?view=open&q=${word}`);
+  await searchFor(page, word);
+  await page.getByRole('button', { name: /^Open/ }).click();
+  await expect(getRows(page)).toHaveCount(3);
 
   await page.getByLabel(`Select ${records[0].ref}`).check();
   await page.getByRole('button', { name: 'Select all' }).click();

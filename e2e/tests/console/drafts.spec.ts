@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '@qapha/dev';
 import { expectSignedIn, signOut, submitSignIn } from './support/accounts';
 import { expect, test as base } from './support/fixtures';
 import { addNote, expectOpenRecord, getReplyBox, getRow, openRecord } from './support/inbox';
+import { suspendRequests } from './support/network';
 import { createTipOff } from './support/records';
 
 const DRAFT = 'Did you see the number plate?';
@@ -86,4 +87,58 @@ test('a double click sends one reply', async ({ page, tipOff }) => {
   await addNote(page, 'Asked for the plate.');
 
   expect((await tipOff.fetchAsCitizen()).messages).toHaveLength(1);
+});
+
+test('a reply that fails after moving to another record is reported', async ({
+  backend,
+  page,
+  tipOff,
+}) => {
+  const other = await createTipOff(backend);
+  const abortRequests = await suspendRequests(page, '**/replies', (route) => route.abort());
+  await page.getByRole('button', { name: 'Send reply' }).click();
+  await getRow(page, other).click();
+  await expectOpenRecord(page, other);
+
+  abortRequests();
+
+  await expect(page.getByRole('alert')).toContainText(
+    `Your reply on ${tipOff.ref} may not have been sent`,
+  );
+  await expect(getRow(page, tipOff)).toContainText('Draft');
+});
+
+test('a slow reply reaches its own record after moving to another', async ({
+  backend,
+  page,
+  tipOff,
+}) => {
+  const other = await createTipOff(backend);
+  const resumeRequests = await suspendRequests(page, '**/replies');
+  await page.getByRole('button', { name: 'Send reply' }).click();
+  await getRow(page, other).click();
+  await expectOpenRecord(page, other);
+  await getReplyBox(page).fill('Which street?');
+
+  resumeRequests();
+
+  await expect(getRow(page, tipOff)).not.toContainText('Draft');
+  await expect(getReplyBox(page)).toHaveValue('Which street?');
+  expect((await tipOff.fetchAsCitizen()).messages).toMatchObject([{ body: DRAFT }]);
+  expect((await other.fetchAsCitizen()).messages).toEqual([]);
+});
+
+test('a record with an unfinished note reopens on that note', async ({ backend, page, tipOff }) => {
+  const other = await createTipOff(backend);
+  const noteBox = page.getByRole('textbox', { name: 'Internal note' });
+  await getReplyBox(page).clear();
+  await page.getByRole('button', { name: 'Internal note' }).click();
+  await noteBox.fill('The caller may be');
+
+  await getRow(page, other).click();
+  await expectOpenRecord(page, other);
+  await expect(getRow(page, tipOff)).toContainText('Draft');
+  await getRow(page, tipOff).click();
+
+  await expect(noteBox).toHaveValue('The caller may be');
 });

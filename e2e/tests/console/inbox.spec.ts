@@ -1,7 +1,14 @@
 import { signInStaff } from '@qapha/dev';
 
 import { expect, test } from './support/fixtures';
-import { getRow, getRows, getThread, openRecord } from './support/inbox';
+import {
+  expectOpenRecord,
+  getRow,
+  getRows,
+  getThread,
+  openRecord,
+  searchFor,
+} from './support/inbox';
 import { changeRecord, createTipOff, createUniqueWord } from './support/records';
 
 test('a new tip-off appears without a reload', async ({ backend, openConsole }) => {
@@ -41,7 +48,10 @@ test('opening a record removes it from New updates', async ({ backend, openConso
   await expect(getRow(page, tipOff)).toBeHidden();
 });
 
-test('search and filters are restored from the address', async ({ backend, openConsole }) => {
+test('filters narrow a search and are restored from the address', async ({
+  backend,
+  openConsole,
+}) => {
   const word = createUniqueWord();
   const description = `Something is stored in the yard marked ${word}.`;
   const urgentFirearms = await createTipOff(backend, { description, category: 'firearms' });
@@ -59,10 +69,34 @@ test('search and filters are restored from the address', async ({ backend, openC
   await expect(getRows(page)).toHaveCount(2);
   await page.getByLabel('Priority').selectOption('Urgent');
   await page.reload();
+  await searchFor(page, word);
 
   await expect(getRows(page)).toHaveText([new RegExp(urgentFirearms.ref)]);
-  await expect(page.getByRole('searchbox')).toHaveValue(word);
   await expect(page.getByLabel('Category')).toHaveValue('firearms');
+});
+
+test('search text enters neither the browser history nor its storage', async ({
+  backend,
+  openConsole,
+}) => {
+  const word = createUniqueWord();
+  const tipOff = await createTipOff(backend, { description: `The dealer is known as ${word}.` });
+  const page = await openConsole('operator');
+
+  await searchFor(page, word);
+  await getRow(page, tipOff).click();
+
+  await expectOpenRecord(page, tipOff);
+  await expect(getRows(page)).toHaveCount(1);
+  const browserState = await page.evaluate(() =>
+    JSON.stringify([
+      navigation.entries().map(({ url }) => url),
+      history.state,
+      localStorage,
+      sessionStorage,
+    ]),
+  );
+  expect(browserState).not.toContain(word);
 });
 
 test('a date filter excludes later records until it is cleared', async ({
@@ -102,7 +136,7 @@ test('Load more appends the next page', async ({ backend, openConsole }) => {
   const oldest = await createTipOff(backend, { description });
   for (let index = 0; index < 50; index++) await createTipOff(backend, { description });
   const page = await openConsole('operator');
-  await page.goto(`/console/tip-offs?q=${word}`);
+  await searchFor(page, word);
   await expect(getRows(page)).toHaveCount(50);
 
   await page.getByRole('button', { name: 'Load more' }).click();

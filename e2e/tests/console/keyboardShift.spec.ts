@@ -5,10 +5,12 @@ import {
   expectOpenRecord,
   expectOption,
   getReplyBox,
+  getRow,
   getRows,
   getThread,
   openRecord,
 } from './support/inbox';
+import { suspendRequests } from './support/network';
 import { createTipOff, createUniqueWord } from './support/records';
 
 test('an operator works a shift by keyboard alone', async ({ backend, openConsole }) => {
@@ -119,4 +121,36 @@ test('single-key shortcuts can be turned off in the help sheet', async ({
   await page.keyboard.press('r');
 
   await expect(getReplyBox(page)).not.toBeFocused();
+});
+
+test('a reply typed while its record loads runs no shortcut', async ({ backend, openConsole }) => {
+  const tipOff = await createTipOff(backend);
+  const page = await openConsole('operator');
+  const resumeRequests = await suspendRequests(page, `**/staff/submissions/${tipOff.id}`);
+  await expect(getRow(page, tipOff)).toBeVisible();
+
+  await page.keyboard.type('jrThank you, ');
+  resumeRequests();
+  await expectOpenRecord(page, tipOff);
+  await page.keyboard.type('we will check.');
+
+  await expect(getReplyBox(page)).toHaveValue('Thank you, we will check.');
+});
+
+test('a note begun while a reply is being sent keeps the focus', async ({
+  backend,
+  openConsole,
+}) => {
+  const tipOff = await createTipOff(backend);
+  const page = await openConsole('operator');
+  await openRecord(page, tipOff);
+  const resumeRequests = await suspendRequests(page, '**/replies');
+  await page.keyboard.type('rThank you.');
+  await page.keyboard.press('Control+Enter');
+
+  await page.getByRole('button', { name: 'Internal note' }).click();
+  resumeRequests();
+
+  await expect(getRow(page, tipOff)).not.toContainText('Draft');
+  await expect(page.getByRole('textbox', { name: 'Internal note' })).toBeFocused();
 });

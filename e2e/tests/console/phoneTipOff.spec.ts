@@ -60,3 +60,11 @@ test('Escape asks before it discards the text', async ({ page }) => {
 
   await expect(page.getByLabel('What happened')).toHaveValue(DESCRIPTION);
 });
+
+test('a partly typed date is not saved as no date', async ({ page }) => {
+  await page.getByLabel('When').pressSequentially('12');
+
+  await page.getByRole('button', { name: 'Save and get PIN' }).click();
+
+  await expect(page.getByLabel('When')).toBeFocused();
+});

@@ -1,7 +1,7 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { type KeyboardEvent, type ReactNode, type SubmitEvent, useState } from 'react';
-import { flushSync } from 'react-dom';
+import { type KeyboardEvent, type ReactNode, useState } from 'react';
 
+import { submitForm, type SubmitHandler } from '@/utils/forms';
 import { isSubmitShortcut } from '@/utils/keyboard';
 
 import { Dialog } from './Dialog';
@@ -15,8 +15,7 @@ interface FormDialogProps {
   /** When true, closing asks before it discards the input. */
   isDirty?: boolean;
   mutation: { isPending: boolean; error: unknown };
-  /** The result of Mantine's `form.onSubmit`. */
-  onSubmit: (event: SubmitEvent<HTMLFormElement>) => void;
+  onSubmit: SubmitHandler;
   onClose: () => void;
   children: ReactNode;
 }
@@ -39,11 +38,6 @@ export function FormDialog({
     else onClose();
   }
 
-  function submitAndFocusError(event: SubmitEvent<HTMLFormElement>) {
-    flushSync(() => onSubmit(event));
-    event.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
-  }
-
   function submitOnCtrlEnter(event: KeyboardEvent<HTMLFormElement>) {
     if (!isSubmitShortcut(event)) return;
     event.preventDefault();
@@ -60,7 +54,7 @@ export function FormDialog({
       <form
         noValidate
         autoComplete="off"
-        onSubmit={submitAndFocusError}
+        onSubmit={(event) => submitForm(event, onSubmit)}
         onKeyDown={submitOnCtrlEnter}
       >
         <Stack gap="md">{children}</Stack>

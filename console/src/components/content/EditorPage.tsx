@@ -1,13 +1,13 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { mdiAccountEditOutline } from '@mdi/js';
 import { useIsMutating } from '@tanstack/react-query';
-import { type ReactNode, type SubmitEvent, useId, useRef } from 'react';
-import { flushSync } from 'react-dom';
+import { type ReactNode, useId } from 'react';
 
 import { IMAGE_UPLOAD_KEY } from '@/api/images';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
+import { submitForm, type SubmitHandler } from '@/utils/forms';
 
 import { PreviewLayout } from './PreviewLayout';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -22,7 +22,7 @@ interface EditorPageProps {
     conflict?: { loadStoredVersion: () => void; keepOwnVersion: () => void };
   };
   submitLabel: string;
-  onSubmit: (event: SubmitEvent<HTMLFormElement>) => void;
+  onSubmit: SubmitHandler;
   actions?: ReactNode;
   /** Shown above the form. */
   summary?: ReactNode;
@@ -47,21 +47,7 @@ export function EditorPage({
   children,
 }: EditorPageProps) {
   const formId = useId();
-  const formRef = useRef<HTMLFormElement>(null);
   const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
-
-  function submitForm(event: SubmitEvent<HTMLFormElement>) {
-    // A partly typed date has an empty value, and would be saved as no date.
-    const inputs = [...event.currentTarget.querySelectorAll('input')];
-    const incompleteInput = inputs.find((input) => input.validity.badInput);
-    if (incompleteInput) {
-      event.preventDefault();
-      incompleteInput.reportValidity();
-      return;
-    }
-    flushSync(() => onSubmit(event));
-    formRef.current?.querySelector<HTMLElement>('[aria-invalid="true"], [data-invalid]')?.focus();
-  }
 
   const submitButton = (
     <Button type="submit" form={formId} disabled={isUploading} loading={mutation.isPending}>
@@ -98,7 +84,12 @@ export function EditorPage({
           <div ref={scrollIntoView}>{conflictNotice ?? <ErrorNotice error={mutation.error} />}</div>
         )}
         {summary}
-        <form id={formId} ref={formRef} noValidate autoComplete="off" onSubmit={submitForm}>
+        <form
+          id={formId}
+          noValidate
+          autoComplete="off"
+          onSubmit={(event) => submitForm(event, onSubmit)}
+        >
           <Stack gap="lg">{children}</Stack>
         </form>
       </PreviewLayout>

@@ -24,6 +24,7 @@ import {
 } from '@/utils/triage/filters';
 import { KINDS } from '@/utils/triage/kinds';
 import { VIEW_LABELS } from '@/utils/triage/labels';
+import { MAX_SEARCH_LENGTH } from '@/utils/triage/limits';
 import { SHORTCUTS } from '@/utils/triage/shortcuts';
 
 import { InboxFilterPanel } from './InboxFilterPanel';
@@ -75,6 +76,7 @@ export function InboxHeader({ filters, onChange, onShowHelp }: InboxHeaderProps)
           ref={searchInput}
           flex={1}
           label="Search text or reference"
+          maxLength={MAX_SEARCH_LENGTH}
           value={filters.q ?? ''}
           // A new search covers every view. Refining it keeps a view chosen since.
           onSearch={(q) => onChange(filters.q ? { q } : { q, view: undefined })}

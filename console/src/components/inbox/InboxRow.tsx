@@ -33,6 +33,7 @@ export const InboxRow = memo(function InboxRow({
   const session = useSession();
   const { search } = useLocation();
   const [unsentReply] = useDraft(`reply.${item.id}`);
+  const [unsentNote] = useDraft(`note.${item.id}`);
   const row = useRef<HTMLLIElement>(null);
 
   useEffect(() => {
@@ -70,7 +71,7 @@ export const InboxRow = memo(function InboxRow({
           <StatusBadge status={item.status} />
           {item.hasUnreadUpdate && <TintBadge tint="amber">New update</TintBadge>}
           {item.legalHold && <TintBadge tint="violet">Legal hold</TintBadge>}
-          {unsentReply && (
+          {(unsentReply || unsentNote) && (
             <TintBadge tint="gray" icon={mdiPencilOutline}>
               Draft
             </TintBadge>

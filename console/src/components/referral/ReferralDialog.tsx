@@ -120,6 +120,7 @@ export function ReferralDialog({ submission, onClose }: SubmissionDialogProps) {
                   <Image
                     src={getPhotoUrl(id, photoId)}
                     alt={`Photo ${index + 1}`}
+                    loading="lazy"
                     w={132}
                     h={96}
                     radius="md"

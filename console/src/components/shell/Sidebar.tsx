@@ -8,7 +8,7 @@ import { useSignOut } from '@/api/session';
 import { Icon } from '@/components/common/Icon';
 import { useSession } from '@/hooks/useSession';
 import type { Section } from '@/navigation/section';
-import { SECTION_GROUPS } from '@/navigation/sections';
+import { listSectionGroups } from '@/navigation/sections';
 import { showError } from '@/utils/notifications';
 import { ROLE_LABELS, TIP_OFF_ROLES } from '@/utils/roles';
 import { formatNumber } from '@/utils/text';
@@ -20,10 +20,6 @@ export function Sidebar() {
   const { name, role } = useSession();
   const summary = useInboxPolling(TIP_OFF_ROLES.includes(role)).data;
   const signOut = useSignOut();
-  const groups = SECTION_GROUPS.map(({ heading, sections }) => ({
-    heading,
-    sections: sections.filter(({ roles }) => roles.includes(role)),
-  })).filter(({ sections }) => sections.length > 0);
 
   return (
     <nav aria-label="Main" className={classes.sidebar}>
@@ -31,7 +27,7 @@ export function Sidebar() {
         <Brand />
       </div>
       <div className={classes.sections}>
-        {groups.map(({ heading, sections }) => (
+        {listSectionGroups(role).map(({ heading, sections }) => (
           <Fragment key={heading ?? ''}>
             {heading && <div className={classes.heading}>{heading}</div>}
             {sections.map((section) => (

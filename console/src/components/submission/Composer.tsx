@@ -1,17 +1,18 @@
 import { Button, Group, Stack, Text, Textarea } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
+import type { StaffSubmission } from '@qapha/api-types';
 import { useRef, useState } from 'react';
 
 import { CharacterCount } from '@/components/common/CharacterCount';
 import { Notice } from '@/components/common/Notice';
 import { PillGroup } from '@/components/common/PillGroup';
 import { type ComposerMode, useComposer } from '@/hooks/triage/useComposer';
+import { useDraftStore } from '@/hooks/triage/useDraft';
 import { useShortcut } from '@/hooks/triage/useShortcut';
 import { isSubmitShortcut } from '@/utils/keyboard';
 import { toOptions } from '@/utils/labels';
 
 import classes from './Composer.module.css';
-import type { SubmissionProps } from './props';
 import { TemplateMenu } from './TemplateMenu';
 
 const MODE_LABELS: Record<ComposerMode, string> = {
@@ -19,18 +20,31 @@ const MODE_LABELS: Record<ComposerMode, string> = {
   note: 'Internal note',
 };
 
+interface ComposerProps {
+  id: string;
+  /** Undefined while the record loads. */
+  submission: StaffSubmission | undefined;
+}
+
 /** Replies and notes have separate drafts, so that switching mode cannot send a note to a citizen. */
-export function Composer({ submission }: SubmissionProps) {
-  const [mode, setMode] = useState<ComposerMode>('reply');
+export function Composer({ id, submission }: ComposerProps) {
+  const { getDraft } = useDraftStore();
+  // Someone who returns to an unfinished note must not continue it in the reply box.
+  const hasOnlyNoteDraft = getDraft(`note.${id}`) && !getDraft(`reply.${id}`);
+  const [mode, setMode] = useState<ComposerMode>(hasOnlyNoteDraft ? 'note' : 'reply');
   const { text, maxLength, isSending, errorMessage, changeText, sendText } = useComposer(
+    id,
     submission,
     mode,
   );
   const textarea = useRef<HTMLTextAreaElement>(null);
+  const shouldBlurAfterSend = useRef(false);
   const isReply = mode === 'reply';
-  const isBlocked = isReply && submission.status === 'Closed';
+  const isBlocked = isReply && submission?.status === 'Closed';
 
   function startWriting(newMode: ComposerMode) {
+    // Losing the focus in mid-sentence would turn the remaining keys into shortcuts.
+    shouldBlurAfterSend.current = false;
     setMode(newMode);
     textarea.current?.focus();
   }
@@ -41,7 +55,8 @@ export function Composer({ submission }: SubmissionProps) {
   }
 
   async function sendAndBlur() {
-    if (!isBlocked && (await sendText())) textarea.current?.blur();
+    shouldBlurAfterSend.current = true;
+    if (!isBlocked && (await sendText()) && shouldBlurAfterSend.current) textarea.current?.blur();
   }
 
   useShortcut('reply', () => startWriting('reply'));
@@ -59,6 +74,8 @@ export function Composer({ submission }: SubmissionProps) {
         ref={textarea}
         variant="unstyled"
         size="md"
+        // Otherwise the browser saves the text, unencrypted, to restore the tab.
+        autoComplete="off"
         autosize
         minRows={2}
         maxRows={8}
@@ -92,7 +109,7 @@ export function Composer({ submission }: SubmissionProps) {
         <Button
           flex="none"
           color={isReply ? 'blue' : 'amber'}
-          disabled={isBlocked}
+          disabled={!submission || isBlocked}
           loading={isSending}
           onClick={sendText}
         >

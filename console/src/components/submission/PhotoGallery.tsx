@@ -22,7 +22,7 @@ export function PhotoGallery({ submissionId, photoIds }: PhotoGalleryProps) {
     <Group gap="xs" mt="sm">
       {urls.map((url, index) => (
         <UnstyledButton key={url} bdrs="md" onClick={() => setOpenIndex(index)}>
-          <Image src={url} alt={`Photo ${index + 1}`} w={100} h={76} radius="md" />
+          <Image src={url} alt={`Photo ${index + 1}`} loading="lazy" w={100} h={76} radius="md" />
         </UnstyledButton>
       ))}
       {openIndex !== null && (

@@ -4,7 +4,7 @@ import { mdiFileHidden } from '@mdi/js';
 import { hasStatus } from '@/api/problem';
 import { useSubmission } from '@/api/submissions';
 import { EmptyState } from '@/components/common/EmptyState';
-import { QueryState } from '@/components/common/QueryState';
+import { ErrorState } from '@/components/common/ErrorState';
 
 import { Composer } from './Composer';
 import { DetailsCard } from './DetailsCard';
@@ -19,6 +19,7 @@ interface SubmissionPaneProps {
 
 export function SubmissionPane({ id }: SubmissionPaneProps) {
   const query = useSubmission(id);
+  const submission = query.data;
 
   if (hasStatus(query.error, 404)) {
     return (
@@ -31,42 +32,47 @@ export function SubmissionPane({ id }: SubmissionPaneProps) {
       </Center>
     );
   }
+  if (!submission && query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+
   return (
-    <QueryState query={query} skeleton={<SubmissionSkeleton />}>
-      {(submission) => (
-        <article aria-label={submission.ref} className={classes.pane}>
-          <div className={classes.header}>
-            <SubmissionHeader submission={submission} />
-          </div>
-          <div className={classes.conversation}>
-            <Thread submission={submission} className={classes.thread} />
-            <Stack gap="sm" className={classes.footer}>
-              {query.isFetchedAfterMount && <UnreadUpdateNotice submission={submission} />}
-              <Composer submission={submission} />
-            </Stack>
-          </div>
-          <div className={classes.details}>
-            <DetailsCard submission={submission} />
-          </div>
-        </article>
-      )}
-    </QueryState>
+    <article aria-label={submission?.ref} className={classes.pane}>
+      <div className={classes.header}>
+        {submission ? (
+          <SubmissionHeader submission={submission} />
+        ) : (
+          <Skeleton height={28} width={240} />
+        )}
+      </div>
+      <div className={classes.conversation}>
+        {submission ? (
+          <Thread submission={submission} className={classes.thread} />
+        ) : (
+          <ThreadSkeleton />
+        )}
+        <Stack gap="sm" className={classes.footer}>
+          {submission && query.isFetchedAfterMount && (
+            <UnreadUpdateNotice submission={submission} />
+          )}
+          {/* Present while loading, or a reply typed straight after J, R would run as shortcuts. */}
+          <Composer id={id} submission={submission} />
+        </Stack>
+      </div>
+      <div className={classes.details}>
+        {submission ? (
+          <DetailsCard submission={submission} />
+        ) : (
+          <Skeleton height={420} radius="lg" />
+        )}
+      </div>
+    </article>
   );
 }
 
-function SubmissionSkeleton() {
+function ThreadSkeleton() {
   return (
-    <div role="status" aria-label="Loading" className={classes.pane}>
-      <div className={classes.header}>
-        <Skeleton height={28} width={240} />
-      </div>
-      <Stack gap="sm" className={classes.thread}>
-        <Skeleton height={104} radius="lg" />
-        <Skeleton height={80} width="88%" ml="auto" radius="lg" />
-      </Stack>
-      <div className={classes.details}>
-        <Skeleton height={420} radius="lg" />
-      </div>
-    </div>
+    <Stack role="status" aria-label="Loading" gap="sm" className={classes.thread}>
+      <Skeleton height={104} radius="lg" />
+      <Skeleton height={80} width="88%" ml="auto" radius="lg" />
+    </Stack>
   );
 }

@@ -4,6 +4,15 @@
   flex-direction: column-reverse;
 }
 
+.earlierPage {
+  height: 60dvh;
+  padding: var(--mantine-spacing-md);
+  overflow-y: auto;
+  border-radius: var(--mantine-radius-lg);
+  background: var(--mantine-color-gray-light);
+  scrollbar-width: thin;
+}
+
 .entry {
   --caption-color: var(--mantine-color-dimmed);
 

@@ -1,23 +1,14 @@
 import { Stack, Text } from '@mantine/core';
-import { mdiLockOutline } from '@mdi/js';
-import type { ThreadEntry } from '@qapha/api-types';
 import { useLayoutEffect, useRef } from 'react';
 
-import { Icon } from '@/components/common/Icon';
-import { useSession } from '@/hooks/useSession';
 import { formatRelativeDateTime } from '@/utils/dates';
 import { KINDS, toCitizenTime } from '@/utils/triage/kinds';
-import { getStaffName } from '@/utils/triage/labels';
 
+import { EarlierMessages } from './EarlierMessages';
 import { PhotoGallery } from './PhotoGallery';
 import type { SubmissionProps } from './props';
 import classes from './Thread.module.css';
-
-const ENTRY_LABELS: Record<ThreadEntry['kind'], string> = {
-  update: 'Update',
-  reply: 'Reply',
-  note: 'Internal note · staff only',
-};
+import { ThreadEntries } from './ThreadEntries';
 
 interface ThreadProps extends SubmissionProps {
   className?: string;
@@ -25,12 +16,13 @@ interface ThreadProps extends SubmissionProps {
 
 export function Thread({ submission, className = '' }: ThreadProps) {
   const { id, kind, thread } = submission;
+  const lastEntryId = thread.at(-1)?.id;
   const scrollArea = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
     // Offset 0 is the newest entry, because the scroll area is a reversed column.
     scrollArea.current?.scrollTo({ top: 0 });
-  }, [thread.length]);
+  }, [lastEntryId]);
 
   return (
     <div
@@ -58,36 +50,9 @@ export function Thread({ submission, className = '' }: ThreadProps) {
             <PhotoGallery submissionId={id} photoIds={submission.photoIds} />
           )}
         </div>
-        {thread.map((entry, index) => (
-          <ThreadItem key={index} submission={submission} entry={entry} />
-        ))}
+        {submission.earlierMessageCount > 0 && <EarlierMessages submission={submission} />}
+        <ThreadEntries submission={submission} entries={thread} />
       </Stack>
-    </div>
-  );
-}
-
-interface ThreadItemProps extends SubmissionProps {
-  entry: ThreadEntry;
-}
-
-function ThreadItem({ submission, entry }: ThreadItemProps) {
-  const session = useSession();
-  const time =
-    entry.kind === 'update' ? toCitizenTime(submission.kind, entry.createdAt) : entry.createdAt;
-  const captionParts = [
-    ENTRY_LABELS[entry.kind],
-    entry.author && getStaffName(entry.author, session),
-    formatRelativeDateTime(time),
-  ];
-
-  return (
-    <div className={classes.entry} data-kind={entry.kind}>
-      <div className={classes.caption}>
-        {entry.kind === 'note' && <Icon path={mdiLockOutline} size={14} />}
-        {captionParts.filter(Boolean).join(' · ')}
-      </div>
-      <Text className={classes.body}>{entry.body}</Text>
-      {entry.photoId && <PhotoGallery submissionId={submission.id} photoIds={[entry.photoId]} />}
     </div>
   );
 }

@@ -12,12 +12,13 @@ import { toPersonValues } from '@/components/people/personForm';
 import { PEOPLE_LIST_LINK } from '@/components/people/personLabels';
 import { PersonPreview } from '@/components/people/PersonPreview';
 import { useSession } from '@/hooks/useSession';
+import { NotFoundPage } from '@/pages/NotFoundPage';
 import { PUBLISHING_ROLES } from '@/utils/roles';
 
 const TITLE = 'Person of interest';
 
 export function NewPersonPage() {
-  return <PersonEditor />;
+  return PUBLISHING_ROLES.includes(useSession().role) ? <PersonEditor /> : <NotFoundPage />;
 }
 
 export function PersonPage() {

@@ -11,7 +11,11 @@ const VALUE_LABELS: Partial<Record<AuditAction, Record<string, string>>> = {
   staffCreated: ROLE_LABELS,
 };
 
+/** Enough of a UUID to distinguish the photos of one record. */
+const SHORT_ID_LENGTH = 6;
+
 export function formatAuditDetail({ action, detail = '' }: AuditEntry): string {
+  if (action === 'photoViewed') return `Photo ${detail.slice(0, SHORT_ID_LENGTH)}`;
   const labels = VALUE_LABELS[action];
   return labels ? detail.replace(/\w+/g, (value) => labels[value] ?? value) : detail;
 }

@@ -16,6 +16,7 @@ import {
   fillPerson,
   getPreview,
 } from './content';
+import { searchFor } from './inbox';
 import { createTipOff } from './records';
 import type { Tour, TourContext } from './tours';
 
@@ -95,7 +96,8 @@ async function visitDeliveryStates({ page, backend, onState }: TourContext) {
 
 async function visitPeopleStates({ page, backend, onState }: TourContext) {
   const [station] = await fetchPublicList<Station>(backend, '/stations');
-  await page.goto('/console/people?q=aardvark');
+  await page.goto('/console/people');
+  await searchFor(page, 'aardvark');
   await waitForContent(page, 'Nobody matches');
   await onState('people-no-results');
   await clickButton(page, 'Clear filters');

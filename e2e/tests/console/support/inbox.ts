@@ -54,3 +54,8 @@ export async function chooseOption(page: Page, field: string, option: string): P
 export async function expectOption(page: Page, field: string, option: string): Promise<void> {
   await expect(page.getByRole('button', { name: `${field}: ${option}` })).toBeVisible();
 }
+
+export async function searchFor(page: Page, text: string): Promise<void> {
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('searchbox').blur();
+}

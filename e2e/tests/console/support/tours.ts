@@ -20,9 +20,13 @@ import {
   getRows,
   getThread,
   openRecord,
+  searchFor,
   sendReply,
 } from './inbox';
+import { overrideResponseFields } from './network';
 import { createComplaint, createTipOff } from './records';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface TourContext {
   page: Page;
@@ -42,6 +46,7 @@ export const TOURS: Tour[] = [
   { name: 'sign-in and account', visitStates: visitAccountStates },
   { name: 'inbox list', role: 'operator', visitStates: visitListStates },
   { name: 'tip-off', role: 'admin', visitStates: visitTipOffStates },
+  { name: 'long thread', role: 'operator', visitStates: visitLongThreadStates },
   { name: 'referral', role: 'operator', visitStates: visitReferralStates },
   { name: 'complaint', role: 'admin', visitStates: visitComplaintStates },
   { name: 'phone tip-off and templates', role: 'operator', visitStates: visitIntakeStates },
@@ -98,12 +103,13 @@ async function visitListStates(context: TourContext) {
   await visitDialog(context, 'close-as-spam');
   await clickButton(page, 'Keyboard shortcuts');
   await visitDialog(context, 'shortcuts');
-  await page.goto(`/console/tip-offs/${crypto.randomUUID()}?q=aardvark`);
+  await page.goto(`/console/tip-offs/${crypto.randomUUID()}`);
+  await searchFor(page, 'aardvark');
   await waitForText(page, 'Nothing matches');
   await waitForText(page, 'This record is not available');
   await onState('inbox-no-results');
   await page.context().setOffline(true);
-  await clickButton(page, 'Clear search');
+  await clickButton(page, 'Closed');
   await waitForText(page, 'This could not be loaded');
   await waitForText(page, 'No connection to the server');
   await onState('inbox-offline');
@@ -140,6 +146,23 @@ async function visitTipOffStates({ page, backend, onState }: TourContext) {
   await page.setViewportSize({ width: 1024, height: 700 });
   await clickButton(page, 'Assigned to: You');
   await onState('tip-off-1024');
+}
+
+async function visitLongThreadStates(context: TourContext) {
+  const { page, backend, onState } = context;
+  const tipOff = await createTipOff(backend);
+  await tipOff.sendUpdate('They came back last night.');
+  await openRecord(page, tipOff);
+  await sendReply(page, 'Thank you. At what time?');
+  await overrideResponseFields(page, `**/staff/submissions/${tipOff.id}`, {
+    earlierMessageCount: 1200,
+  });
+  await openRecord(page, tipOff);
+  await onState('long-thread');
+  await clickButton(page, 'Show 1,200 earlier messages');
+  await expect(page.getByRole('dialog')).toContainText('They came back');
+  await visitDialog(context, 'earlier-messages');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
 async function visitReferralStates(context: TourContext) {
@@ -238,6 +261,12 @@ async function visitStaffStates(context: TourContext) {
 
 async function visitReportStates(context: TourContext) {
   const { page, onState } = context;
+  const intakeByDay = Array.from({ length: 30 }, (_, index) => ({
+    date: new Date(Date.now() - (29 - index) * DAY_MS).toISOString().slice(0, 10),
+    tipOffCount: 120 + ((index * 37) % 90),
+    complaintCount: 10 + ((index * 13) % 25),
+  }));
+  await overrideResponseFields(page, '**/staff/overview?*', { intakeByDay });
   await page.goto('/console/overview');
   await waitForText(page, 'Intake by day');
   await onState('overview');
