@@ -82,6 +82,14 @@ describe('the detail', () => {
     expect(screen.getByLabelText('Referred, Not yet')).toBeVisible();
   });
 
+  it('says how many earlier updates the server omitted', async () => {
+    submission.omittedUpdateCount = 12;
+
+    await leaveAndReturn();
+
+    expect(await screen.findByText(/^12 of your earlier updates are not shown/)).toBeVisible();
+  });
+
   it('sends an update of 1,000 characters', async () => {
     await enterText('Add an update', 'a'.repeat(1000));
     await pressButton('Send update');

@@ -57,6 +57,11 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
         <View style={styles.section}>
           <StatusTimeline thread={thread} />
           <ReportCard submission={submission} thread={thread} />
+          {thread.omittedUpdateCount ? (
+            <Text variant="secondary" isCentered style={styles.notice}>
+              {t('detail.omittedUpdates', { count: thread.omittedUpdateCount })}
+            </Text>
+          ) : null}
         </View>
       }
       ListFooterComponent={
