@@ -14,7 +14,7 @@ export function useQuickExit(): () => void {
 
   return () => {
     passcodeLock.lockAccess();
-    navigationRef.reset({ index: 0, routes: [{ name: 'Home' }] });
+    navigationRef.reset({ index: 0, routes: [{ name: 'Home', params: { isQuickExit: true } }] });
     Keyboard.dismiss();
     hideToast();
   };
@@ -29,7 +29,9 @@ export function useSupportTimeout(): void {
     let deadline = Infinity;
     const subscription = AppState.addEventListener('change', (status) => {
       // Timers do not run in the background, and the monotonic clock stops while the phone sleeps.
-      if (status === 'background') deadline = Date.now() + SUPPORT_TIMEOUT_MINUTES * 60_000;
+      if (status === 'background') {
+        deadline = Math.min(deadline, Date.now() + SUPPORT_TIMEOUT_MINUTES * 60_000);
+      }
       if (status !== 'active') return;
       const isSupportOpen = navigationRef.current
         ?.getRootState()

@@ -9,7 +9,7 @@ import { drawerOptions } from './drawerOptions';
 import type { RouteTable } from './types';
 
 export type CoreParamList = {
-  Home: undefined;
+  Home: { isQuickExit: true } | undefined;
   Drawer: undefined;
   Language: undefined;
   Support: undefined;

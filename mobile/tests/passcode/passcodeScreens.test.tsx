@@ -119,6 +119,17 @@ describe('with a passcode', () => {
     expect(await screen.findByText('Nothing on this phone')).toBeVisible();
   });
 
+  it('a reset that fails halfway does not reveal the locked screen', async () => {
+    await app.navigate('Recover', { reference: submission.ref });
+    await leaveAndReturn();
+    jest.spyOn(app.services.deviceSession, 'clearToken').mockRejectedValue(new Error('failed'));
+
+    await pressButton('Forgot your passcode?');
+    await pressButton('Delete everything');
+
+    await waitFor(() => expect(app.getRouteNames()).toEqual(['Home']));
+  });
+
   it('turning it off leaves the submissions open', async () => {
     await app.navigate('Passcode');
     await pressButton('Turn off passcode');

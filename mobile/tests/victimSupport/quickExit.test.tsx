@@ -31,6 +31,19 @@ test('Quick exit leaves only Home in the history', async () => {
   expect(await pressHardwareBack()).toBe(false);
 });
 
+test('after Quick exit, Home reveals no report until the user has left it', async () => {
+  await openReportForm();
+  fireEvent.changeText(screen.getByLabelText('What happened?'), 'He locked the door last night.');
+  await pressButton('Send anonymously');
+  await screen.findByText('Waiting to send');
+
+  await pressButton('Quick exit');
+  await pressButton('My submissions, Follow up or recover a report');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('My submissions, 1 on this phone, Waiting to send')).toBeVisible();
+});
+
 test('Quick exit gives haptic feedback', async () => {
   await openSupport();
 

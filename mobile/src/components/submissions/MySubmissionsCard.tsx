@@ -5,18 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Icon, IconBox, Text } from '@/components/common';
 import { usePasscodeStatus, useSubmissionData } from '@/hooks/submissions/useSubmissionSession';
 import { isSendable } from '@/services/submissions/queueItemState';
-import { countUnreadReplies } from '@/services/submissions/submissionData';
+import { countUnreadReplies, EMPTY_SUBMISSION_DATA } from '@/services/submissions/submissionData';
 import { listSubmissionEntries } from '@/services/submissions/submissionEntries';
 import { spacing, type Tint } from '@/theme';
 import type { SubmissionData } from '@/types/submissions';
 
+interface MySubmissionsCardProps {
+  /** Renders the card of a phone without reports. */
+  isConcealed: boolean;
+}
+
 /** While the passcode is locked, the card reveals neither a count nor a badge. */
-export function MySubmissionsCard() {
+export function MySubmissionsCard({ isConcealed }: MySubmissionsCardProps) {
   const { t } = useTranslation('submissions');
   const navigation = useNavigation();
   const isLocked = usePasscodeStatus() === 'locked';
-  const { entryCount, unreadCount, hasStoppedItem, hasWaitingItem } =
-    useSubmissionData(summarizeData);
+  const { entryCount, unreadCount, hasStoppedItem, hasWaitingItem } = useSubmissionData((data) =>
+    summarizeData(isConcealed ? EMPTY_SUBMISSION_DATA : data),
+  );
 
   function getSubtitle(): string {
     if (isLocked) return t('card.locked');

@@ -24,10 +24,11 @@ export function useDeleteMyData() {
       await clearPublicCache();
     },
     onSuccess: () => {
-      navigationRef.reset({ index: 0, routes: [{ name: 'Home' }] });
       const message = t(onlineManager.isOnline() ? 'deleteData.done' : 'deleteData.doneOffline');
       showToast({ type: 'success', message });
     },
     onError: () => showToast({ type: 'error', message: t('deleteData.failed') }),
+    // After a failure too, since the passcode that guarded the open screens may be erased.
+    onSettled: () => navigationRef.reset({ index: 0, routes: [{ name: 'Home' }] }),
   });
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,12 +25,15 @@ const TILES = [
   { routeName: 'Social', icon: 'share-variant-outline', tint: 'blue' },
 ] as const;
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
   const isFocused = useIsFocused();
+  // Someone is watching after a Quick exit, so Home reveals no report until the user has left it.
+  const [isConcealed, setIsConcealed] = useState(route.params?.isQuickExit ?? false);
+  if (isConcealed && !isFocused) setIsConcealed(false);
 
   return (
     <>
@@ -51,7 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               />
             ))}
           </View>
-          <MySubmissionsCard />
+          <MySubmissionsCard isConcealed={isConcealed} />
         </View>
       </ScrollView>
     </>

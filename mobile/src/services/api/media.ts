@@ -22,12 +22,15 @@ export async function uploadPhoto(
   form.append('file', filePart);
 
   const controller = new AbortController();
-  const abortUpload = () => controller.abort();
+  let timer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+  function abortUpload(): void {
+    clearTimeout(timer);
+    controller.abort();
+  }
   if (signal?.aborted) abortUpload();
   signal?.addEventListener('abort', abortUpload);
 
   const startedAt = Date.now();
-  let timer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
   try {
     const response = await http.post<UploadedPhoto>('/media', form, {
       headers: { ...createBearerHeaders(token), 'Content-Type': 'multipart/form-data' },
