@@ -50,7 +50,7 @@ async fn published_row_in_the_same_file_wins() {
 #[tokio::test]
 async fn total_row_that_names_its_region_is_published() {
     for rows in [
-        "Gauteng total,Gauteng,Murder,31,\nTotal: South Africa,,Murder,36,",
+        "Gauteng total,RSA,Murder,31,\nTotal: South Africa,,Murder,36,",
         ",Gauteng Total,Murder,31,\n,South Africa,Murder,36,",
     ] {
         let publisher = TestPublisher::start().await;

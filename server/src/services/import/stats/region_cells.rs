@@ -46,15 +46,15 @@ fn parse_parent_region(cell: &str) -> Option<Region> {
 pub fn read_region(columns: &Columns, row: &Row) -> Result<Region, RowError> {
     let stated_level = read_level(columns, row)?;
     let name = columns.get_cell(row, ColumnRole::Region);
-    // A provincial row can leave the station column empty or write "Total" in it.
-    let is_unnamed = name.is_empty() || is_total_label(name);
     let province_cell = columns.get_cell(row, ColumnRole::Province);
-    let is_total_row = stated_level.map_or_else(
-        || is_country_name(province_cell) || is_total_label(province_cell),
-        |level| level == RegionLevel::Province,
-    );
-    let is_named_by_province =
-        !columns.has_role(ColumnRole::Region) || (is_unnamed && is_total_row);
+    // A total can name its region in the province column only.
+    let is_unnamed_total = match stated_level {
+        Some(level) => level == RegionLevel::Province && (name.is_empty() || is_total_label(name)),
+        None => {
+            name.is_empty() && (is_country_name(province_cell) || is_total_label(province_cell))
+        }
+    };
+    let is_named_by_province = !columns.has_role(ColumnRole::Region) || is_unnamed_total;
     let name_role = if is_named_by_province && columns.has_role(ColumnRole::Province) {
         ColumnRole::Province
     } else {
