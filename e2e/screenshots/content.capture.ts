@@ -19,6 +19,10 @@ test('people of interest', async ({ app, t, capture }) => {
   await capture('people-detail-wanted-end');
   await clickAndLoad(app, t('people:detail.callStation'));
   await capture('people-call');
+  await clickAndLoad(app, t('actions.close'));
+  await clickAndLoad(app, t('people:detail.submitInformation'));
+  await expect(app.getByText(t('people:linked.label'))).toBeVisible();
+  await capture('tip-off-linked-person');
 });
 
 test('people without matches', async ({ app, t, capture }) => {

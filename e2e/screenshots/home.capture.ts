@@ -15,8 +15,11 @@ test('Home, the drawer and Your privacy', async ({ phone, capture }) => {
   await phone.getButton('home:drawer.items.Privacy').click();
   await expect(phone.getText('privacy:summary.title')).toBeVisible();
   await capture('privacy');
-  await phone.getButton('privacy:deleteData.title').scrollIntoViewIfNeeded();
+  await phone.getButton('submissions:deleteData.action').scrollIntoViewIfNeeded();
   await capture('privacy-end');
+  await phone.getButton('submissions:deleteData.action').click();
+  await expect(phone.getButton('actions.cancel')).toBeInViewport({ ratio: 1 });
+  await capture('delete-data-dialog');
 });
 
 test('Support and helplines', async ({ phone, capture }) => {
@@ -30,7 +33,7 @@ test('Support and helplines', async ({ phone, capture }) => {
   await capture('support-help');
 
   await phone.getButton('support:report.title').click();
-  await expect(phone.getText('support:reportSheet.notSaved')).toBeVisible();
+  await expect(phone.getText('support:reportSheet.title')).toBeVisible();
   await capture('support-report');
 
   await phone.getButton('actions.close').click();

@@ -51,6 +51,9 @@ test('error', async ({ app, t, capture }) => {
     await expect(app.getByText(t('states.errorTitle'))).toBeVisible();
     await capture(`${filePrefix}-error`);
   });
+  await app.getByRole('button', { name: t('home:tiles.ComplaintForm') }).click();
+  await expect(app.getByText(t('complaint:station.unavailable'))).toBeVisible();
+  await capture('complaint-stations-error');
 });
 
 test('offline with a cache', async ({ app, t, capture }) => {

@@ -10,6 +10,9 @@ test('tip-off form', async ({ phone, app, capture }) => {
   await expect(phone.getText('tipOff:category.required')).toBeVisible();
   await capture('tip-off-invalid');
   await phone.fillTipOff();
+  await app
+    .getByRole('button', { name: '10111' })
+    .evaluate((banner) => banner.scrollIntoView(false));
   await capture('tip-off-filled');
 
   await phone.getButton('tipOff:when.title').click();
@@ -31,6 +34,13 @@ test('tip-off form', async ({ phone, app, capture }) => {
   await phone.addLibraryPhoto('tipOff:photos.title', 2);
   await phone.getButton('tipOff:photos.title').click();
   await capture('tip-off-photo-source');
+  await app.evaluate(() => localStorage.setItem('permission.camera', 'denied'));
+  await phone.getButton('submissions:photos.camera').click();
+  await expect(phone.getButton('actions.openSettings')).toBeVisible();
+  await capture('tip-off-camera-denied');
+  await app.evaluate(() => localStorage.removeItem('permission.camera'));
+  await phone.getButton('actions.back').click();
+  await phone.getButton('tipOff:photos.title').click();
   await phone.getButton('submissions:photos.camera').click();
   await expect(phone.getButton('actions.allow')).toBeVisible();
   await capture('tip-off-camera-permission');
@@ -42,6 +52,10 @@ test('tip-off form', async ({ phone, app, capture }) => {
     .getButton('submissions:photos.label', { position: 3 })
     .evaluate((photo) => photo.scrollIntoView());
   await capture('tip-off-details');
+  await phone.getButton('submissions:photos.label', { position: 3 }).click();
+  await expect(app.getByRole('dialog').getByRole('img')).toHaveJSProperty('complete', true);
+  await capture('tip-off-photo-viewer');
+  await phone.getButton('actions.close').click();
 
   await phone.getButton('tipOff:preview.title').click();
   await capture('tip-off-what-police-see');
@@ -53,6 +67,8 @@ test('tip-off form', async ({ phone, app, capture }) => {
   await phone.getButton('home:tipOff.title').click();
   await expect(phone.getText('submissions:form.draftRestored')).toBeVisible();
   await capture('tip-off-draft');
+  await phone.getButton('submissions:form.discardDraft').click();
+  await capture('tip-off-discard-dialog');
 });
 
 test('sending and receipt', async ({ phone, app, capture }) => {
@@ -88,7 +104,7 @@ test('sending and receipt', async ({ phone, app, capture }) => {
   await capture('receipt-not-kept');
 });
 
-test('complaint form', async ({ phone, capture }) => {
+test('complaint form', async ({ phone, app, capture }) => {
   await phone.getButton('home:tiles.ComplaintForm').click();
   await expect(phone.getText('complaint:station.placeholder')).toBeVisible();
   await capture('complaint-empty');
@@ -99,6 +115,15 @@ test('complaint form', async ({ phone, capture }) => {
   await expect(phone.getText('submissions:form.phoneRequired')).toBeVisible();
   await capture('complaint-invalid');
   await phone.getInput('submissions:form.phone').fill('082 123 4567');
+
+  const problem = { code: 'validationFailed', fieldErrors: { phone: 'invalid' } };
+  await app.route('**/complaints', (route) => route.fulfill({ status: 422, json: problem }), {
+    times: 1,
+  });
+  await phone.getButton('complaint:send').click();
+  await expect(phone.getText('submissions:form.rejected')).toBeVisible();
+  await capture('complaint-rejected');
+
   const receipt = await phone.submitForm('complaint:send');
   await capture('complaint-receipt');
   await phone.openDetailFromReceipt(receipt);

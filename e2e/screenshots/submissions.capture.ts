@@ -18,6 +18,15 @@ test('my submissions, recovery and the thread', async ({ phone, app, backend, ca
   await phone.submitRecovery({ ref: complaint.ref, pin: tipOff.pin });
   await expect(app.getByRole('alert')).toBeVisible();
   await capture('recover-wrong-pin');
+  const lockout = {
+    status: 429,
+    headers: { 'retry-after': '3600' },
+    json: { code: 'recoveryLocked' },
+  };
+  await app.route('**/recover', (route) => route.fulfill(lockout), { times: 1 });
+  await phone.submitRecovery(complaint);
+  await expect(phone.getText('submissions:recover.locked', { count: 60 })).toBeInViewport();
+  await capture('recover-locked');
   await phone.submitRecovery(complaint);
   await expect(phone.getText('complaint:date.label')).toBeVisible();
   await app.reload();
@@ -25,6 +34,9 @@ test('my submissions, recovery and the thread', async ({ phone, app, backend, ca
   await phone.submitRecovery(tipOff);
   await expect(phone.getText('submissions:detail.noMessages')).toBeVisible();
   await capture('thread-no-replies');
+  await phone.getButton('submissions:detail.sendUpdate').click();
+  await expect(phone.getText('submissions:detail.updateRequired')).toBeVisible();
+  await capture('thread-invalid');
 
   const path = `/staff/submissions/${tipOff.id}`;
   const { version } = await staff.fetchJson<StaffSubmission>('GET', path);
@@ -59,6 +71,10 @@ test('my submissions, recovery and the thread', async ({ phone, app, backend, ca
   await phone.sendUpdate('This is where it parks.');
   await expect(phone.getButton('submissions:pending.discard')).toBeVisible();
   await capture('thread-offline');
+  await phone.getButton('actions.back').click();
+  await expect(phone.getRow(tipOff)).toBeVisible();
+  await capture('submissions-offline');
+  await phone.getRow(tipOff).click();
 
   await changeRecord(staff, tipOff, 'status', { status: 'Closed', closeReason: 'actioned' });
   await app.context().setOffline(false);

@@ -35,7 +35,7 @@ export function DateInputDialog(props: DatePickerProps) {
         max={maximumDate && lightFormat(maximumDate, pattern)}
         style={{
           padding: spacing.lg,
-          border: `1px solid ${colors.inputBorder}`,
+          border: `1px solid ${colors.outline}`,
           borderRadius: radius.card,
           background: colors.card,
           font: `15px ${fonts.medium}`,

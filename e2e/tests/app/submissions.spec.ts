@@ -145,7 +145,7 @@ test('acceptance 12: Delete my data clears local records and the server profile'
   const getProfileStatus = async () => (await device.sendRequest('GET', '/profile')).status;
   expect(await getProfileStatus()).toBe(200);
 
-  await phone.getButton('profile:privacy.deleteData').click();
+  await phone.getButton('submissions:deleteData.action').click();
   await phone.getButton('submissions:deleteData.confirm').click();
 
   await expect.poll(getProfileStatus).toBe(404);

@@ -1,10 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
-/**
- * True when there is too little room for controls side by side: the screen width, divided by the
- * user's text scale, is under `minWidth` points.
- */
-export function useIsCompactLayout(minWidth = 280): boolean {
+const MIN_ROW_LAYOUT_WIDTH = 280;
+const MIN_REGULAR_WIDTH = 360;
+
+/** The screen width in points, divided by the user's text scale. */
+function useScaledWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < minWidth;
+  return width / fontScale;
+}
+
+/** True when enlarged text leaves no room for controls or decorative icons beside it. */
+export function useIsCompactLayout(): boolean {
+  return useScaledWidth() < MIN_ROW_LAYOUT_WIDTH;
+}
+
+/** True on the smallest phones at any text size, and in every compact layout. */
+export function useIsNarrowLayout(): boolean {
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
 }

@@ -5,7 +5,7 @@ export type Tints = Record<Tint, { fill: string; text: string }>;
 export const lightColors = {
   brand: '#2D5AF0',
   brandDark: '#1E40AF',
-  /** Text and icons on `brand`, `emergency`, `support` and `success`. */
+  /** Text and icons on `brand`, `emergency`, `support`, `success` and `offlineBanner`. */
   onBrand: '#FFFFFF',
   /** The brand colour for text and icons on `background` and `card`. */
   accent: '#1E40AF',
@@ -13,8 +13,8 @@ export const lightColors = {
   background: '#F9FAFB',
   card: '#FFFFFF',
   border: '#E5E7EB',
-  inputBorder: '#D1D5DB',
-  switchTrack: '#858E9C',
+  /** The edge of a control, which needs a contrast of 3; `border` is decorative. */
+  outline: '#858E9C',
   tabTrack: '#ECEEF3',
   selectedTab: '#FFFFFF',
   text: '#111827',
@@ -24,6 +24,7 @@ export const lightColors = {
   success: '#047857',
   inverse: '#111827',
   onInverse: '#FFFFFF',
+  offlineBanner: '#111827',
   skeleton: '#E4E8F0',
   scrim: 'rgba(11, 18, 32, 0.55)',
 };
@@ -37,8 +38,7 @@ export const darkColors: Colors = {
   background: '#0B1220',
   card: '#151E30',
   border: '#26324A',
-  inputBorder: '#3A4865',
-  switchTrack: '#66738C',
+  outline: '#66738C',
   tabTrack: '#151E30',
   selectedTab: '#26324A',
   text: '#F3F5F9',
@@ -46,6 +46,7 @@ export const darkColors: Colors = {
   success: '#06845F',
   inverse: '#E6EAF2',
   onInverse: '#0B1220',
+  offlineBanner: '#33415E',
   skeleton: '#26324A',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

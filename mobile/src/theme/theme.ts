@@ -35,7 +35,7 @@ function createPaperTheme(tokens: Theme) {
       onSurface: colors.text,
       surfaceVariant: colors.skeleton,
       onSurfaceVariant: colors.textSecondary,
-      outline: colors.inputBorder,
+      outline: colors.outline,
       outlineVariant: colors.border,
       error: tints.red.text,
       backdrop: colors.scrim,

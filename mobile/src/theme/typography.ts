@@ -39,3 +39,13 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Headings start large. Scaled further, single words would be wider than a 320 pt screen. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  header: 1.7,
+  title: 1.9,
+};
+
+/** For buttons and bars, which do not scroll and would otherwise cover the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;

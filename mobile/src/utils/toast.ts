@@ -1,7 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import type { Action } from '@/types/action';
+
+import { announceMessage } from './announcements';
 
 export interface ToastOptions {
   type: 'success' | 'error' | 'info';
@@ -13,7 +14,7 @@ const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
 
 export function showToast({ type, message, action }: ToastOptions): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
   Toast.show({
     type,
     text1: message,

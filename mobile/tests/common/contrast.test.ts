@@ -36,7 +36,14 @@ describe.each([
       ...combineColors(textColors, [...surfaces, colors.tabTrack, colors.selectedTab]),
       ...combineColors(
         [colors.onBrand],
-        [colors.brand, colors.brandDark, colors.emergency, colors.support, colors.success],
+        [
+          colors.brand,
+          colors.brandDark,
+          colors.emergency,
+          colors.support,
+          colors.success,
+          colors.offlineBanner,
+        ],
       ),
       [colors.onInverse, colors.inverse],
     ];
@@ -44,9 +51,9 @@ describe.each([
     expect(colorPairs.filter((pair) => getContrastRatio(pair) < 4.5)).toEqual([]);
   });
 
-  test('switches and the focus ring have a contrast of at least 3', () => {
+  test('field outlines, switches and the focus ring have a contrast of at least 3', () => {
     const colorPairs = combineColors(
-      [colors.switchTrack, colors.success, colors.focus],
+      [colors.outline, colors.success, colors.focus],
       [colors.background, colors.card],
     );
 

@@ -9,6 +9,7 @@ import { useAlertSummary } from '@/hooks/alerts/useAlertSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { radius, spacing } from '@/theme';
 import { openDirections } from '@/utils/links';
+import { joinDetails } from '@/utils/text';
 
 interface AlertArticleProps {
   alert: Alert;
@@ -27,7 +28,9 @@ export function AlertArticle({ alert }: AlertArticleProps) {
         <Text role="heading" variant="display">
           {title}
         </Text>
-        <Text variant="secondary">{`${regionName} · ${formatDateTime(alert.publishedAt)}`}</Text>
+        <Text variant="secondary">
+          {joinDetails(regionName, formatDateTime(alert.publishedAt))}
+        </Text>
       </View>
       {alert.imageUrl !== undefined && (
         <PublicImage

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '@/components/common';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useAlertSummary } from '@/hooks/alerts/useAlertSummary';
+import { joinDetails } from '@/utils/text';
 
 /** Renders nothing until there is an active alert, so Home never waits for the network. */
 export function LatestAlertBanner() {
@@ -24,7 +25,7 @@ function AlertBanner({ alert }: AlertBannerProps) {
       tint="amber"
       icon={icon}
       title={alert.title}
-      message={[typeName, regionName, relativeTime].join(' · ')}
+      message={joinDetails(typeName, regionName, relativeTime)}
       onPress={() => navigation.navigate('AlertReader', { alertId: alert.id })}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { fonts, sizes, spacing } from '@/theme';
 import type { Tint } from '@/theme';
 import type { Action } from '@/types/action';
@@ -20,6 +21,8 @@ interface BannerProps {
   /** A link under the message. Use either this or `onPress`. */
   action?: Action;
   onPress?: () => void;
+  /** Set it on a notice that appears while the user is on the screen. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -29,15 +32,17 @@ export function Banner({
   message,
   action,
   onPress,
+  isAnnounced,
 }: BannerProps) {
+  const isCompactLayout = useIsCompactLayout();
   const label = [title, message].filter(Boolean).join(', ');
   const isError = tint === 'red';
-  useAnnouncement(isError ? label : undefined);
+  useAnnouncement(isError || isAnnounced ? label : undefined);
   const pressProps = onPress ? { label, onPress } : {};
 
   return (
     <Card tint={tint} style={styles.banner} {...pressProps}>
-      <Icon name={icon} color={tint} />
+      {!isCompactLayout && <Icon name={icon} color={tint} />}
       <View role={isError ? 'alert' : undefined} style={styles.text}>
         {title ? (
           <Text variant="control" color={tint} style={styles.title}>

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { createStyles, radius, sizes, spacing } from '@/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { createStyles, MAX_CONTROL_FONT_SCALE, radius, sizes, spacing } from '@/theme';
 import type { ColorName } from '@/theme';
 import type { IconName } from '@/types/icons';
 
@@ -44,7 +45,9 @@ export function Button({
   style,
 }: ButtonProps) {
   const variantStyles = useVariantStyles();
+  const isCompactLayout = useIsCompactLayout();
   const color = CONTENT_COLORS[variant];
+  const leadingIcon = icon && !isCompactLayout && <Icon name={icon} size={20} color={color} />;
   return (
     <Touchable
       label={accessibilityLabel}
@@ -55,11 +58,12 @@ export function Button({
       }}
       style={[styles.button, isCompact && styles.compact, variantStyles[variant], style]}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {isLoading ? <Spinner color={color} /> : leadingIcon}
       <Text
         variant={isCompact ? 'bodyStrong' : 'title'}
         color={color}
         isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -78,13 +82,15 @@ const useVariantStyles = createStyles(({ colors, tints }) => ({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 96,
+    maxWidth: '100%',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },

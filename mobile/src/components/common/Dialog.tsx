@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { GUTTER, radius, sizes, spacing } from '@/theme';
 import type { IconName } from '@/types/icons';
 
@@ -36,48 +38,64 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   if (!isVisible) return null;
 
   function cancelUnlessLoading() {
     if (!isLoading) onCancel();
   }
 
+  // The header's height balances the overlay's top bar, which centres the panel.
+  const marginBottom = insets.bottom + (isShortScreen ? spacing.md : sizes.header);
+
   return (
     <Overlay
       label={title}
       alignment="center"
       onClose={cancelUnlessLoading}
-      panelStyle={styles.panel}
+      panelStyle={[styles.panel, { marginBottom }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {icon && <IconBox icon={icon} tint={isDestructive ? 'red' : 'blue'} size={52} isRound />}
+      <ScrollView
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {icon && !isShortScreen && (
+          <IconBox icon={icon} tint={isDestructive ? 'red' : 'blue'} size={52} isRound />
+        )}
         <Text role="heading" variant="header">
           {title}
         </Text>
         {message ? <Text color="textSecondary">{message}</Text> : null}
         {children}
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={onConfirm}
-            isLoading={isLoading}
-          />
-          <Button
-            label={t('actions.cancel')}
-            variant="text"
-            onPress={onCancel}
-            isDisabled={isLoading}
-            isCompact
-          />
-        </View>
       </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={onConfirm}
+          isLoading={isLoading}
+        />
+        <Button
+          label={t('actions.cancel')}
+          variant="text"
+          onPress={onCancel}
+          isDisabled={isLoading}
+          isCompact
+        />
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { marginHorizontal: GUTTER, marginBottom: sizes.header, borderRadius: radius.sheet },
+  panel: { marginHorizontal: GUTTER, borderRadius: radius.sheet },
   content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.md },
-  actions: { gap: spacing.xs, marginTop: spacing.sm },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles, fonts, radius, sizes, spacing, typography } from '@/theme';
 
 import { Icon } from './Icon';
@@ -26,7 +27,8 @@ export function Field({
   counter,
   children,
 }: FieldProps & { children: ReactNode }) {
-  useAnnouncement(error);
+  const isCompactLayout = useIsCompactLayout();
+  useAnnouncement(error && `${label}, ${error}`);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="control">{label}</Text>}
@@ -38,7 +40,7 @@ export function Field({
             role={error ? 'alert' : undefined}
             variant={error ? 'captionStrong' : 'caption'}
             color={error ? 'red' : undefined}
-            style={styles.message}
+            style={[styles.message, isCompactLayout && styles.fullWidthMessage]}
           >
             {error || hint}
           </Text>
@@ -55,7 +57,7 @@ export const useInputStyles = createStyles(({ colors, tints }) => ({
     minHeight: sizes.input,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
-    borderColor: colors.inputBorder,
+    borderColor: colors.outline,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
@@ -73,6 +75,8 @@ export const useInputStyles = createStyles(({ colors, tints }) => ({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  footer: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: spacing.sm },
   message: { flex: 1 },
+  // Leaves room for the error icon only, so the counter wraps.
+  fullWidthMessage: { minWidth: '85%' },
 });

@@ -1,4 +1,6 @@
-import { createStyles, radius, sizes } from '@/theme';
+import { View } from 'react-native';
+
+import { createStyles, fonts, MAX_CONTROL_FONT_SCALE, radius, sizes, spacing } from '@/theme';
 import type { Action } from '@/types/action';
 
 import { Text } from './Text';
@@ -8,9 +10,6 @@ interface FilterChipProps extends Action {
   isSelected: boolean;
 }
 
-const CHIP_HEIGHT = 36;
-const VERTICAL_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
-
 export function FilterChip({ label, isSelected, onPress }: FilterChipProps) {
   const styles = useStyles();
   return (
@@ -19,26 +18,34 @@ export function FilterChip({ label, isSelected, onPress }: FilterChipProps) {
       label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={styles.touchTarget}
     >
-      <Text variant="control" color={isSelected ? 'onInverse' : 'text'}>
-        {label}
-      </Text>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text
+          variant="secondary"
+          color={isSelected ? 'onInverse' : 'text'}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
-    minHeight: CHIP_HEIGHT,
+    minHeight: 36,
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
     ...shadows.card,
   },
   selected: { backgroundColor: colors.inverse },
+  label: { fontFamily: fonts.semiBold },
 }));

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, gap: 1 },
+  text: { flex: 1, gap: 1, paddingVertical: 3 },
 });

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Modal, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 interface ModalLayerProps {
@@ -17,10 +18,23 @@ interface ModalLayerProps {
  * any time, so iOS uses the screen's portal instead.
  */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps) {
+  const portalViewRef = useRef<View>(null);
+
+  // Unlike a native modal, a portal does not take VoiceOver's focus by itself.
+  function moveAccessibilityFocus() {
+    const view = portalViewRef.current;
+    if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  }
+
   if (Platform.OS === 'ios') {
     return (
       <Portal>
-        <View aria-modal style={StyleSheet.absoluteFill}>
+        <View
+          ref={portalViewRef}
+          aria-modal
+          onLayout={moveAccessibilityFocus}
+          style={StyleSheet.absoluteFill}
+        >
           {children}
         </View>
       </Portal>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { createStyles, fonts, GUTTER, sizes, spacing } from '@/theme';
+import { createStyles, fonts, GUTTER, MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,12 +28,22 @@ export function OfflineBanner({ updatedAt, onRetry }: OfflineBannerProps) {
 
   return (
     <View style={styles.banner}>
-      <Icon name={isOnline ? 'cloud-alert-outline' : 'wifi-off'} size={18} color="onInverse" />
-      <Text variant="secondary" color="onInverse" style={styles.message}>
+      <Icon name={isOnline ? 'cloud-alert-outline' : 'wifi-off'} size={18} color="onBrand" />
+      <Text
+        variant="secondary"
+        color="onBrand"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       <Touchable label={t('actions.retry')} onPress={() => onRetry()} style={styles.retry}>
-        <Text variant="secondary" color="onInverse" style={styles.retryLabel}>
+        <Text
+          variant="secondary"
+          color="onBrand"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.retryLabel}
+        >
           {t('actions.retry')}
         </Text>
       </Touchable>
@@ -46,10 +56,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: GUTTER,
-    backgroundColor: colors.inverse,
+    backgroundColor: colors.offlineBanner,
   },
   message: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
   retry: {
+    maxWidth: '35%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingLeft: spacing.sm,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import type { RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 
+import { spacing } from '@/theme';
 import { normalizeSearchText } from '@/utils/searchText';
 
 import { OptionRow } from './OptionRow';
@@ -93,7 +94,7 @@ export function OptionList<Value extends string>({
             listMode="FLATLIST"
             dropDownDirection="BOTTOM"
             props={{ style: styles.trigger }}
-            containerStyle={styles.shrinkable}
+            containerStyle={styles.container}
             dropDownContainerStyle={styles.listContainer}
             flatListProps={{
               role: 'radiogroup',
@@ -113,6 +114,8 @@ export function OptionList<Value extends string>({
 const styles = StyleSheet.create({
   trigger: { display: 'none' },
   shrinkable: { flexShrink: 1 },
+  // Offsets the rows' padding, which aligns their text with the sheet's title.
+  container: { flexShrink: 1, width: 'auto', marginHorizontal: -spacing.md },
   listContainer: {
     position: 'relative',
     top: 0,

@@ -29,7 +29,10 @@ export function OptionRow({ label, description, isSelected, onPress }: OptionRow
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
-      {isSelected && <Icon name="check" color="blue" />}
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        color={isSelected ? 'blue' : 'outline'}
+      />
     </Touchable>
   );
 }
@@ -39,7 +42,8 @@ const useStyles = createStyles(({ tints }) => ({
     minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: spacing.lg,
   },

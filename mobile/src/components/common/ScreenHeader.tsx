@@ -34,7 +34,8 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
             role="heading"
             variant="header"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            // Beside Quick exit, a larger title would break inside a word.
+            maxFontSizeMultiplier={isSupportFlow ? 1 : 1.3}
             isCentered={!isSupportFlow}
             style={styles.title}
           >
@@ -62,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.xs },
   action: { minWidth: sizes.touchTarget },
   quickExit: { paddingVertical: spacing.xs, paddingRight: spacing.md },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles, radius, sizes, spacing, useTheme } from '@/theme';
 
 import { useInputStyles } from './Field';
@@ -11,7 +12,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
-  /** The placeholder and the accessibility label. */
+  /** The accessibility label, and the placeholder where it fits. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -37,6 +38,7 @@ export function SearchField({
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   const searchIcon = (
     <View style={styles.searchIcon}>
@@ -58,7 +60,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isCompactLayout ? t('actions.search') : label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChangeText}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, fonts, radius, spacing } from '@/theme';
+import { createStyles, fonts, radius, sizes, spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,17 +31,18 @@ export function SegmentedTabs<Value extends string>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={styles.touchTarget}
           >
-            <Text
-              variant="control"
-              color={isSelected ? 'accent' : 'grey'}
-              isCentered
-              style={isSelected && styles.selectedLabel}
-            >
-              {option.label}
-            </Text>
+            <View style={[styles.tab, isSelected && styles.selectedTab]}>
+              <Text
+                variant="control"
+                color={isSelected ? 'accent' : 'grey'}
+                isCentered
+                style={isSelected && styles.selectedLabel}
+              >
+                {option.label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -53,14 +54,18 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.tabTrack,
   },
-  tab: {
+  touchTarget: {
     flexGrow: 1,
     minWidth: '30%',
-    minHeight: 40,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  tab: {
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,

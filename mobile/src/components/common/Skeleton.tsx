@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue, ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -32,26 +32,21 @@ export function Skeleton({ width = '100%', height = 14, borderRadius = 7 }: Skel
   );
 }
 
+/** Presents the skeletons inside it to screen readers as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps) {
+  const { t } = useTranslation();
+  return <View accessible role="progressbar" aria-label={t('states.loading')} {...viewProps} />;
+}
+
 interface SkeletonListProps {
   rowCount?: number;
   /** Side of each row's leading image; 0 omits it. */
   imageSize?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SkeletonList({
-  rowCount = 4,
-  imageSize = sizes.iconBox,
-  style,
-}: SkeletonListProps) {
-  const { t } = useTranslation();
+export function SkeletonList({ rowCount = 4, imageSize = sizes.iconBox }: SkeletonListProps) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('states.loading')}
-      style={[styles.list, style]}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
           {imageSize > 0 && (
@@ -64,7 +59,7 @@ export function SkeletonList({
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

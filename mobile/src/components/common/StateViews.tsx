@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme';
 import type { Tint } from '@/theme';
 import type { Action } from '@/types/action';
@@ -25,9 +26,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tint, title, message, action, children }: EmptyStateProps) {
-  useAnnouncement(title);
+  const isCompactLayout = useIsCompactLayout();
+  useAnnouncement(message ? `${title}, ${message}` : title);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompactLayout && styles.compactContainer]}>
       <IconBox icon={icon} tint={tint} size={88} isRound />
       <Text role="heading" variant="header" isCentered style={styles.title}>
         {title}
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxxl,
   },
+  compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.lg },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
   action: { minWidth: 180, marginTop: spacing.lg },

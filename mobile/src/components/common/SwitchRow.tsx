@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { Card } from './Card';
@@ -22,6 +23,7 @@ interface SwitchRowProps extends Pick<
 }
 
 const THUMB_TRAVEL = 20;
+const ICON_SIZE = 22;
 
 export function SwitchRow({
   title,
@@ -35,6 +37,7 @@ export function SwitchRow({
   children,
 }: SwitchRowProps) {
   const styles = useStyles();
+  const cardIcon = useIsCompactLayout() ? undefined : icon;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -57,26 +60,24 @@ export function SwitchRow({
   if (!isTinted) return <ListRow {...rowProps} icon={icon} tint={tint} />;
   return (
     <Card tint={tint} style={styles.card}>
-      {icon && <Icon name={icon} color={tint} />}
-      <View style={styles.cardContent}>
-        <ListRow {...rowProps} textColor={tint} />
-        {children && <View style={styles.footer}>{children}</View>}
+      <View style={styles.cardRow}>
+        {cardIcon && <Icon name={cardIcon} size={ICON_SIZE} color={tint} />}
+        <View style={styles.cardContent}>
+          <ListRow {...rowProps} textColor={tint} />
+        </View>
       </View>
+      {children && <View style={[styles.footer, cardIcon && styles.indented]}>{children}</View>}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
+  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   checkedTrack: { backgroundColor: colors.success },
   thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onBrand },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  cardRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cardContent: { flex: 1 },
-  footer: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
+  footer: { marginTop: -spacing.sm, paddingBottom: spacing.md },
+  indented: { paddingLeft: ICON_SIZE + spacing.md },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { typography, useColor } from '@/theme';
+import { MAX_FONT_SCALES, typography, useColor } from '@/theme';
 import type { ColorName, TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,15 +14,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];
-// At 200%, single words of display text are wider than a 320 pt screen.
-const MAX_DISPLAY_FONT_SCALE = 1.4;
 
 export function Text({ variant = 'body', color, isCentered, style, ...textProps }: TextProps) {
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text';
   const textColor = useColor(color ?? defaultColor);
   return (
     <PaperText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[typography[variant], { color: textColor }, isCentered && styles.centered, style]}
       {...textProps}
     />

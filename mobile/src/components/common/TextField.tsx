@@ -58,7 +58,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 112,
+    minHeight: 118,
     maxHeight: 220,
     paddingTop: spacing.md + 2,
     paddingBottom: spacing.md + 2,

@@ -25,6 +25,12 @@ export function TextLink({ label, onPress, color = 'accent' }: TextLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', paddingVertical: TOUCH_PADDING, marginVertical: -TOUCH_PADDING },
+  link: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    paddingVertical: TOUCH_PADDING,
+    marginVertical: -TOUCH_PADDING,
+  },
   label: { fontFamily: fonts.semiBold, textDecorationLine: 'underline' },
 });

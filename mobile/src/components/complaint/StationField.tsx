@@ -36,6 +36,7 @@ export function StationField() {
           icon="wifi-off"
           message={t('station.unavailable')}
           action={{ label: t('common:actions.retry'), onPress: refetch }}
+          isAnnounced
         />
       )}
     </>

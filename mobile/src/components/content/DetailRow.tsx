@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconBox, Text } from '@/components/common';
+import { IconBox, LabelledValue } from '@/components/common';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme';
 import type { IconName } from '@/types/icons';
@@ -15,11 +15,10 @@ interface DetailRowProps {
 export function DetailRow({ icon, label, value }: DetailRowProps) {
   const isCompactLayout = useIsCompactLayout();
   return (
-    <View accessible style={styles.row}>
+    <View style={styles.row}>
       {!isCompactLayout && <IconBox icon={icon} tint="grey" />}
       <View style={styles.text}>
-        <Text variant="secondary">{label}</Text>
-        <Text selectable>{value}</Text>
+        <LabelledValue label={label} value={value} isSelectable />
       </View>
     </View>
   );

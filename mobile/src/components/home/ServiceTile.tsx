@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, IconBox, Text } from '@/components/common';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/useIsCompactLayout';
 import { fonts, spacing } from '@/theme';
 import type { Tint } from '@/theme';
 import type { Action } from '@/types/action';
@@ -12,11 +12,9 @@ interface ServiceTileProps extends Action {
   tint: Tint;
 }
 
-/** Below this text-scaled screen width, a label beside its icon would break inside a word. */
-const MIN_INLINE_LABEL_WIDTH = 360;
-
 export function ServiceTile({ label, icon, tint, onPress }: ServiceTileProps) {
-  const isNarrow = useIsCompactLayout(MIN_INLINE_LABEL_WIDTH);
+  // In a narrow half-width tile, a label beside its icon would break inside a word.
+  const isNarrow = useIsNarrowLayout();
   const isFullWidth = useIsCompactLayout();
   const isInline = isFullWidth || !isNarrow;
 

@@ -2,20 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, IconBox, Text } from '@/components/common';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles, spacing } from '@/theme';
 
 interface TipOffCardProps {
   onPress: () => void;
 }
 
-const MIN_ARROW_LAYOUT_WIDTH = 360;
-
 export function TipOffCard({ onPress }: TipOffCardProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
-  const hasArrow = !useIsCompactLayout(MIN_ARROW_LAYOUT_WIDTH);
+  const hasArrow = !useIsNarrowLayout();
   return (
     <Card label={t('tipOff.title')} onPress={onPress} style={styles.card}>
       {!isCompactLayout && <IconBox icon="shield-lock-outline" tint="brand" size={56} />}

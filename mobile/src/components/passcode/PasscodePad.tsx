@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/common';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { PASSCODE_LENGTH } from '@/services/passcode/PasscodeLock';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, typography } from '@/theme';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 const KEY_WIDTH = 80;
@@ -39,7 +39,7 @@ export function PasscodePad({ title, hint, error, isDisabled, onComplete }: Pass
       <Text role="heading" variant="header" isCentered>
         {title}
       </Text>
-      <Text color={visibleError ? 'red' : 'textSecondary'} isCentered>
+      <Text color={visibleError ? 'red' : 'textSecondary'} isCentered style={styles.message}>
         {visibleError ?? hint}
       </Text>
       <View
@@ -81,12 +81,19 @@ export function PasscodePad({ title, hint, error, isDisabled, onComplete }: Pass
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  dots: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.xxl },
+  // Two lines, so that the keys do not move when the first digit clears an error.
+  message: { minHeight: 2 * typography.body.lineHeight },
+  dots: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
+  },
   dot: {
     width: 16,
     height: 16,
     borderWidth: 2,
-    borderColor: colors.switchTrack,
+    borderColor: colors.outline,
     borderRadius: radius.pill,
   },
   filledDot: { borderColor: colors.focus, backgroundColor: colors.focus },

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconBox, IconButton, Text } from '@/components/common';
 import { PublicImage } from '@/components/content/PublicImage';
 import { usePerson } from '@/hooks/people/usePeople';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { radius, spacing } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 interface LinkedPersonCardProps {
   personId: string;
@@ -17,25 +19,23 @@ const PHOTO_SIZE = 56;
 export function LinkedPersonCard({ personId, onRemove }: LinkedPersonCardProps) {
   const { t } = useTranslation('people');
   const { data: person } = usePerson(personId);
+  const isCompactLayout = useIsCompactLayout();
+  const photo = person ? (
+    <PublicImage path={person.thumbnailUrl} fallbackIcon="account-outline" style={styles.photo} />
+  ) : (
+    <IconBox icon="account-search-outline" size={PHOTO_SIZE} />
+  );
 
   return (
     <Card style={styles.card}>
-      {person ? (
-        <PublicImage
-          path={person.thumbnailUrl}
-          fallbackIcon="account-outline"
-          style={styles.photo}
-        />
-      ) : (
-        <IconBox icon="account-search-outline" size={PHOTO_SIZE} />
-      )}
+      {!isCompactLayout && photo}
       <View accessible style={styles.text}>
         <Text variant="caption">{t('linked.label')}</Text>
         <Text variant="bodyStrong">
           {person ? (person.name ?? t('unidentified')) : t('linked.unavailable')}
         </Text>
         {person && (
-          <Text variant="caption">{`${t(`kinds.${person.kind}`)} · ${person.caseNumber}`}</Text>
+          <Text variant="caption">{joinDetails(t(`kinds.${person.kind}`), person.caseNumber)}</Text>
         )}
       </View>
       {onRemove && <IconButton icon="close" label={t('linked.remove')} onPress={onRemove} />}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button, Sheet, Text } from '@/components/common';
 import { PhoneNumberRow } from '@/components/content/PhoneNumberRow';
 import { callNumber } from '@/utils/links';
+import { preventLineBreaks } from '@/utils/text';
 
 interface PersonActionsProps {
   person: PersonOfInterest;
@@ -42,7 +43,7 @@ export function PersonActions({ person }: PersonActionsProps) {
         onClose={() => setIsChoosingNumber(false)}
       >
         <Text color="textSecondary">
-          {t('detail.quoteCase', { caseNumber: person.caseNumber })}
+          {t('detail.quoteCase', { caseNumber: preventLineBreaks(person.caseNumber) })}
         </Text>
         <View>
           {person.stationPhones.map((phoneNumber) => (

@@ -7,6 +7,7 @@ import { PublicImage } from '@/components/content/PublicImage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 
 import { PERSON_TINTS } from './personTints';
 
@@ -16,15 +17,13 @@ interface PersonCardProps {
   onPress: () => void;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function PersonCard({ person, isPhotoPersisted, onPress }: PersonCardProps) {
   const { t } = useTranslation('people');
   const { formatShortDate } = useFormatters();
   const isCompactLayout = useIsCompactLayout();
   const name = person.name ?? t('unidentified');
   const reportDate = t('reported', { date: formatShortDate(person.dateReported) });
-  const caseSummary = `${person.stationName} · ${person.caseNumber.replaceAll(' ', NO_BREAK_SPACE)}`;
+  const caseSummary = joinDetails(person.stationName, preventLineBreaks(person.caseNumber));
 
   return (
     <Card

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Icon, Sheet, Text, Touchable } from '@/components/common';
 import { usePhotoDataUri } from '@/hooks/submissions/usePhotoDataUri';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MAX_CONTROL_FONT_SCALE, radius, spacing } from '@/theme';
 import type { PhotoAttachment } from '@/types/submissions';
 
 import { PrivateImage } from './PrivateImage';
@@ -41,12 +41,20 @@ export function PhotoThumbnail({
         style={[styles.thumbnail, { width: size, minHeight: size }]}
       >
         {dataUri ? (
-          <PrivateImage source={{ uri: dataUri }} alt="" style={{ width: size, height: size }} />
+          <PrivateImage
+            source={{ uri: dataUri }}
+            accessibilityLabel=""
+            style={{ width: size, height: size }}
+          />
         ) : (
           <>
             <Icon name="image-outline" color="grey" />
             {!photo.fileName && (
-              <Text variant="captionStrong" color="grey">
+              <Text
+                variant="captionStrong"
+                color="grey"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {t('photos.download')}
               </Text>
             )}
@@ -63,7 +71,8 @@ export function PhotoThumbnail({
         ) : (
           <PrivateImage
             source={dataUri ? { uri: dataUri } : remoteSource}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             onError={() => setViewerState('failed')}
             style={styles.fullSize}

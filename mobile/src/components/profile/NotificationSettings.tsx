@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ListGroup, SectionLabel, SwitchRow, Text } from '@/components/common';
 import { ALERT_APPEARANCES, ALERT_TYPES } from '@/config/alertTypes';
 import { useProfile, useProfileActions } from '@/hooks/profile/useProfile';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { openSettings } from '@/utils/links';
 
 import { HomeProvinceRow } from './HomeProvinceRow';
@@ -13,7 +12,6 @@ export function NotificationSettings() {
   const { t } = useTranslation(['profile', 'common']);
   const { profile, pushFailure } = useProfile();
   const { setNotificationsOn, updateProfile } = useProfileActions();
-  useAnnouncement(pushFailure && t(`${pushFailure}.title`));
 
   function setTopicOn(topic: AlertType, isOn: boolean) {
     void updateProfile(({ topics }) => ({
@@ -45,6 +43,7 @@ export function NotificationSettings() {
               ? { label: t('common:actions.openSettings'), onPress: openSettings }
               : { label: t('common:actions.retry'), onPress: () => setNotificationsOn(true) }
           }
+          isAnnounced
         />
       )}
 

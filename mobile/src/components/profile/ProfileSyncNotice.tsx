@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { useProfile, useProfileActions } from '@/hooks/profile/useProfile';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** Says when the server does not hold what the screen shows. */
@@ -12,7 +11,6 @@ export function ProfileSyncNotice() {
   const { syncWithServer } = useProfileActions();
   const isOnline = useIsOnline();
   const isDelayed = syncStatus === 'pending' && (!isOnline || failureCount > 0);
-  useAnnouncement(isDelayed ? t('pending.title') : undefined);
 
   if (syncStatus === 'detailsRejected') {
     return <Banner tint="red" icon="alert-circle-outline" message={t('details.rejected')} />;
@@ -25,6 +23,7 @@ export function ProfileSyncNotice() {
       title={t('pending.title')}
       message={t('pending.message')}
       action={isOnline ? { label: t('common:actions.retry'), onPress: syncWithServer } : undefined}
+      isAnnounced
     />
   );
 }

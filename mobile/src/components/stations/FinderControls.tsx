@@ -69,5 +69,5 @@ export function FinderControls({
 
 const styles = StyleSheet.create({
   search: { marginTop: spacing.md, marginHorizontal: GUTTER },
-  filters: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.md },
+  filters: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: 6 },
 });

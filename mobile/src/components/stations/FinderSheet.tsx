@@ -13,6 +13,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text, Touchable } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles, GUTTER, radius, sizes, spacing } from '@/theme';
 
 interface FinderSheetProps {
@@ -38,6 +39,8 @@ export function FinderSheet({
 }: FinderSheetProps) {
   const { t } = useTranslation('stations');
   const styles = useStyles();
+  // The title gives the order of the list or the number of matches.
+  useAnnouncement(title);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const targetHeight = isExpanded ? expandedHeight : collapsedHeight;
   const height = useSharedValue(targetHeight);
@@ -107,6 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
     height: 4,
     alignSelf: 'center',
     borderRadius: radius.pill,
-    backgroundColor: colors.inputBorder,
+    backgroundColor: colors.outline,
   },
 }));

@@ -42,5 +42,5 @@ export function StationActions({ station }: StationActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '42%' },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Icon, Text, Touchable } from '@/components/common';
 import { useDistanceFormatter } from '@/hooks/stations/useDistanceFormatter';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme';
 import { hasVictimSupport } from '@/utils/stations/stationResults';
 import type { StationResult } from '@/utils/stations/stationResults';
@@ -24,12 +25,18 @@ export const StationRow = memo(function StationRow({
 }: StationRowProps) {
   const { t } = useTranslation(['stations', 'common']);
   const formatDistance = useDistanceFormatter();
+  const isCompactLayout = useIsCompactLayout();
   const { station, distanceKm } = result;
   const location = station.address ?? t(`common:provinces.${station.province}`);
   const distance = distanceKm === undefined ? undefined : formatDistance(distanceKm);
   const isSatellite = station.kind === 'satellite';
   // Green reads as "open now", which is certain only for a station that never closes.
   const hoursTint = station.hours?.startsWith('24') ? 'green' : 'grey';
+  const distanceText = distance && (
+    <Text variant="bodyStrong" color="accent">
+      {distance}
+    </Text>
+  );
 
   return (
     <View>
@@ -41,17 +48,10 @@ export const StationRow = memo(function StationRow({
       >
         <View style={styles.text}>
           <Text variant="title">{station.name}</Text>
-          <Text variant="secondary" numberOfLines={2}>
-            {location}
-          </Text>
+          <Text variant="secondary">{location}</Text>
+          {isCompactLayout && distanceText}
         </View>
-        {distance ? (
-          <Text variant="bodyStrong" color="accent">
-            {distance}
-          </Text>
-        ) : (
-          <Icon name="chevron-right" color="textSecondary" />
-        )}
+        {!isCompactLayout && (distanceText ?? <Icon name="chevron-right" color="textSecondary" />)}
       </Touchable>
       {isSelected && (
         <View style={styles.details}>

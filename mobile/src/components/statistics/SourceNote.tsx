@@ -6,6 +6,7 @@ import { Icon, Text } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
 import { formatPeriod, parsePeriod } from '@/utils/statistics/periods';
+import { joinDetails } from '@/utils/text';
 
 interface SourceNoteProps {
   stats: CrimeStat[];
@@ -27,7 +28,7 @@ export function SourceNote({ stats }: SourceNoteProps) {
   const notes =
     distinctNotes.length === 1
       ? distinctNotes
-      : stats.map((stat) => `${formatPeriod(parsePeriod(stat), t)} · ${describeSource(stat)}`);
+      : stats.map((stat) => joinDetails(formatPeriod(parsePeriod(stat), t), describeSource(stat)));
 
   return (
     <View style={styles.note}>

@@ -27,9 +27,20 @@ export function CredentialsPanel({ reference, pin }: CredentialsPanelProps) {
   return (
     <View style={styles.panel}>
       <View style={styles.referenceRow}>
-        <View style={styles.reference}>
+        <View
+          accessible
+          role="img"
+          aria-label={`${t('receipt.reference')} ${[...reference].join(', ')}`}
+          style={styles.reference}
+        >
           <Text variant="label">{t('receipt.reference')}</Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
+          <Text
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
+            style={styles.code}
+          >
             {reference}
           </Text>
         </View>
@@ -89,7 +100,7 @@ const useStyles = createStyles(({ tints }) => ({
   reference: { flex: 1, gap: 2 },
   code: { letterSpacing: 1 },
   pin: { gap: spacing.sm },
-  digits: { flexDirection: 'row', gap: spacing.sm },
+  digits: { flexDirection: 'row', gap: 6 },
   digit: {
     flex: 1,
     height: DIGIT_HEIGHT,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog, Icon, Text } from '@/components/common';
 import { useDeleteMyData } from '@/hooks/submissions/useDeleteMyData';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme';
 
 const CONSEQUENCES = [
@@ -20,6 +21,7 @@ interface DeleteMyDataDialogProps {
 export function DeleteMyDataDialog({ isVisible, onClose, title }: DeleteMyDataDialogProps) {
   const { t } = useTranslation('submissions');
   const deletion = useDeleteMyData();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Dialog
       isVisible={isVisible}
@@ -33,7 +35,7 @@ export function DeleteMyDataDialog({ isVisible, onClose, title }: DeleteMyDataDi
     >
       {CONSEQUENCES.map(({ key, icon }) => (
         <View key={key} style={styles.row}>
-          <Icon name={icon} color="textSecondary" />
+          {!isCompactLayout && <Icon name={icon} color="textSecondary" />}
           <Text color="textSecondary" style={styles.text}>
             {t(`deleteData.${key}`)}
           </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, Icon, IconBox, Text } from '@/components/common';
 import { usePasscodeStatus, useSubmissionData } from '@/hooks/submissions/useSubmissionSession';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { isSendable } from '@/services/submissions/queueItemState';
 import { countUnreadReplies, EMPTY_SUBMISSION_DATA } from '@/services/submissions/submissionData';
 import { listSubmissionEntries } from '@/services/submissions/submissionEntries';
@@ -19,6 +20,7 @@ interface MySubmissionsCardProps {
 export function MySubmissionsCard({ isConcealed }: MySubmissionsCardProps) {
   const { t } = useTranslation('submissions');
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const isLocked = usePasscodeStatus() === 'locked';
   const { entryCount, unreadCount, hasStoppedItem, hasWaitingItem } = useSubmissionData((data) =>
     summarizeData(isConcealed ? EMPTY_SUBMISSION_DATA : data),
@@ -44,7 +46,9 @@ export function MySubmissionsCard({ isConcealed }: MySubmissionsCardProps) {
       onPress={() => navigation.navigate('MySubmissions')}
       style={styles.card}
     >
-      <IconBox icon={isLocked ? 'lock-outline' : 'text-box-outline'} tint="grey" />
+      {!isCompactLayout && (
+        <IconBox icon={isLocked ? 'lock-outline' : 'text-box-outline'} tint="grey" />
+      )}
       <View style={styles.content}>
         <View style={styles.text}>
           <Text variant="bodyStrong">{t('title')}</Text>
@@ -70,7 +74,7 @@ function summarizeData(data: SubmissionData) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
   content: {
     flex: 1,
     flexDirection: 'row',

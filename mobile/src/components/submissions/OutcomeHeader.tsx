@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBox, Text } from '@/components/common';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { radius, spacing, type Tint, useTheme } from '@/theme';
 import type { IconName } from '@/types/icons';
-
-const MIN_HEIGHT_FOR_LARGE_ICON = 720;
 
 interface OutcomeHeaderProps {
   icon: IconName;
@@ -16,9 +15,8 @@ interface OutcomeHeaderProps {
 
 export function OutcomeHeader({ icon, tint, title, message }: OutcomeHeaderProps) {
   const { tints } = useTheme();
-  const { height } = useWindowDimensions();
-  const isLarge = height >= MIN_HEIGHT_FOR_LARGE_ICON;
-  useAnnouncement(title);
+  const isLarge = !useIsShortScreen();
+  useAnnouncement(`${title}, ${message}`);
   return (
     <View style={[styles.header, isLarge && styles.largeHeader]}>
       <View style={styles.icon}>

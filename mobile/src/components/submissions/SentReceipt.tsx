@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, Card, ListGroup, SwitchRow } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
 import { useCredentials } from '@/hooks/submissions/useCredentials';
 import { useMarkAsSeen } from '@/hooks/submissions/useMarkAsSeen';
 import { useSubmissionSession } from '@/hooks/submissions/useSubmissionSession';
+import { useIsNarrowLayout } from '@/hooks/useIsCompactLayout';
 import { addSubmission, removeSubmission } from '@/services/submissions/submissionData';
 import type { LocalSubmission } from '@/types/submissions';
 import { showSaveError } from '@/utils/saveError';
 
 import { CredentialsPanel } from './CredentialsPanel';
 import { OutcomeHeader } from './OutcomeHeader';
-
-const MIN_WIDTH_FOR_ROW_ICON = 360;
 
 interface SentReceiptProps {
   submission: LocalSubmission;
@@ -26,7 +24,7 @@ export function SentReceipt({ submission, isKept, onOpenList, onClose }: SentRec
   const { id, kind } = submission;
   const { t } = useTranslation(['submissions', 'common']);
   const { repository } = useSubmissionSession();
-  const { width } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
   const credentials = useCredentials(submission);
   useMarkAsSeen(submission, 'hasSeenReceipt', true);
 
@@ -67,7 +65,7 @@ export function SentReceipt({ submission, isKept, onOpenList, onClose }: SentRec
       </Card>
       <ListGroup>
         <SwitchRow
-          icon={width >= MIN_WIDTH_FOR_ROW_ICON ? 'cellphone-lock' : undefined}
+          icon={isNarrowLayout ? undefined : 'cellphone-lock'}
           tint="grey"
           title={t('receipt.keep')}
           subtitle={t(isKept ? 'receipt.keepHint' : 'receipt.removedHint')}

@@ -10,6 +10,7 @@ import { getDeliveryState } from '@/services/submissions/queueItemState';
 import { countUnreadReplies } from '@/services/submissions/submissionData';
 import type { SubmissionEntry } from '@/services/submissions/submissionEntries';
 import { spacing } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 interface SubmissionRowProps {
   entry: SubmissionEntry;
@@ -24,7 +25,7 @@ export function SubmissionRow({ entry, onPress }: SubmissionRowProps) {
   const chips = useEntryChips(entry);
   const title = category ? t(`tipOff:categories.${category}`) : t(`kinds.${kind}`);
   const createdAt = (submission ?? queueItem)?.createdAt;
-  const subtitle = [submission?.ref, createdAt && formatDay(createdAt)].filter(Boolean).join(' · ');
+  const subtitle = joinDetails(submission?.ref, createdAt && formatDay(createdAt));
 
   return (
     <Card
@@ -38,8 +39,13 @@ export function SubmissionRow({ entry, onPress }: SubmissionRowProps) {
           tint={submission ? 'blue' : 'grey'}
         />
       )}
-      <View style={styles.content}>
-        <Text variant="title">{title}</Text>
+      <View style={styles.fill}>
+        <View style={styles.heading}>
+          <Text variant="title" style={styles.fill}>
+            {title}
+          </Text>
+          <Icon name="chevron-right" />
+        </View>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         <View style={styles.chips}>
           {chips.map((chip) => (
@@ -47,7 +53,6 @@ export function SubmissionRow({ entry, onPress }: SubmissionRowProps) {
           ))}
         </View>
       </View>
-      <Icon name="chevron-right" />
     </Card>
   );
 }
@@ -76,7 +81,8 @@ function useEntryChips({ id, submission, queueItem }: SubmissionEntry) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.md },
-  content: { flex: 1 },
+  card: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -69,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
   track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.skeleton },
   bar: { height: 6, backgroundColor: colors.focus },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/common';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { radius, sizes, spacing, useColor } from '@/theme';
 import type { IconName } from '@/types/icons';
 import { callNumber } from '@/utils/links';
@@ -15,15 +16,18 @@ interface CallCardProps {
 
 export function CallCard({ title, subtitle, number, icon, color }: CallCardProps) {
   const backgroundColor = useColor(color);
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={() => callNumber(number)}
       style={[styles.card, { backgroundColor }]}
     >
-      <View style={styles.iconCircle}>
-        <Icon name={icon} color="onBrand" />
-      </View>
+      {!isCompactLayout && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} color="onBrand" />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="title" color="onBrand">
           {title}

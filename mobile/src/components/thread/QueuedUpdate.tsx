@@ -12,6 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getDeliveryState } from '@/services/submissions/queueItemState';
 import { spacing } from '@/theme';
 import type { QueueItem } from '@/types/submissions';
+import { joinDetails } from '@/utils/text';
 
 import { MESSAGE_PHOTO_SIZE, ThreadMessage } from './ThreadMessage';
 
@@ -38,7 +39,7 @@ export function QueuedUpdate({ item, body, canRetry }: QueuedUpdateProps) {
     <View style={styles.container}>
       <ThreadMessage
         body={body}
-        caption={uploadText ? `${statusText} · ${uploadText}` : statusText}
+        caption={joinDetails(statusText, uploadText)}
         captionColor={STATUS_APPEARANCES[deliveryState].tint}
         photo={photo && <PhotoThumbnail photo={photo} position={1} size={MESSAGE_PHOTO_SIZE} />}
       />

@@ -2,9 +2,8 @@ import type { Complaint, Submission } from '@qapha/api-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Text } from '@/components/common';
+import { Card, Chip, LabelledValue, Text } from '@/components/common';
 import { SentPhoto } from '@/components/photos/SentPhoto';
-import { LabelledValue } from '@/components/submissions/LabelledValue';
 import { TipOffDetails } from '@/components/tipOff/TipOffDetails';
 import { useComplaintStations } from '@/hooks/stations/useComplaintStations';
 import { useFormatters } from '@/hooks/useFormatters';

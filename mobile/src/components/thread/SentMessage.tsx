@@ -7,6 +7,7 @@ import { SentPhoto } from '@/components/photos/SentPhoto';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
 import type { LocalSubmission } from '@/types/submissions';
+import { joinDetails } from '@/utils/text';
 
 import { MESSAGE_PHOTO_SIZE, ThreadMessage } from './ThreadMessage';
 
@@ -27,7 +28,7 @@ export function SentMessage({ submission, message, previousMessage }: SentMessag
     if (author === 'staff') return formatTime(createdAt);
     // The server records only the day of an update to a complaint.
     if (submission.kind === 'complaint') return t('detail.sent');
-    return `${formatTime(createdAt)} · ${t('detail.sent')}`;
+    return joinDetails(formatTime(createdAt), t('detail.sent'));
   }
 
   return (

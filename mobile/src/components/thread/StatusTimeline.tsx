@@ -71,18 +71,20 @@ export function StatusTimeline({ thread }: StatusTimelineProps) {
               />
               {renderConnector(index + 1)}
             </View>
-            <Text
-              variant={isHorizontal ? 'captionStrong' : 'control'}
-              color={day ? 'text' : 'textSecondary'}
-              style={layout.label}
-            >
-              {label}
-            </Text>
-            {day && (
-              <Text variant="caption" isCentered>
-                {day}
+            <View style={layout.text}>
+              <Text
+                variant={isHorizontal ? 'captionStrong' : 'control'}
+                color={day ? 'text' : 'textSecondary'}
+                isCentered={isHorizontal}
+              >
+                {label}
               </Text>
-            )}
+              {day && (
+                <Text variant="caption" isCentered={isHorizontal}>
+                  {day}
+                </Text>
+              )}
+            </View>
           </View>
         );
       })}
@@ -100,7 +102,7 @@ const horizontalStyles = StyleSheet.create({
   card: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   step: { flex: 1 },
   rail: { flexDirection: 'row', alignItems: 'center' },
-  label: { marginTop: spacing.sm, textAlign: 'center' },
+  text: { marginTop: spacing.sm },
 });
 
 const verticalStyles = StyleSheet.create({
@@ -112,5 +114,13 @@ const verticalStyles = StyleSheet.create({
     gap: spacing.md,
   },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
-  label: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

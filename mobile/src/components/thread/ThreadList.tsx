@@ -6,11 +6,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text, useListContentStyle } from '@/components/common';
 import { useMarkAsSeen } from '@/hooks/submissions/useMarkAsSeen';
 import { useSubmissionData } from '@/hooks/submissions/useSubmissionSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { canAddUpdate, countUnreadReplies } from '@/services/submissions/submissionData';
 import { spacing } from '@/theme';
 import type { LocalSubmission } from '@/types/submissions';
 
+import { DetachedNotice } from './DetachedNotice';
 import { QueuedUpdate } from './QueuedUpdate';
 import { ReportCard } from './ReportCard';
 import { SentMessage } from './SentMessage';
@@ -34,6 +36,8 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
     ),
   );
   const messageCount = messages.length + queuedItems.length;
+  const unreadCount = countUnreadReplies(submission);
+  useAnnouncement(unreadCount > 0 ? t('newReplies', { count: unreadCount }) : undefined);
   useMarkAsSeen(submission, 'seenReplyCount', submission.replyCount);
 
   // An update is rejected when the submission was closed or recovered elsewhere; this shows which.
@@ -44,7 +48,7 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
 
   // The list follows its end from an unread or new message until the user scrolls.
   const listRef = useRef<FlatList>(null);
-  const scrolledMessageCountRef = useRef(messageCount - countUnreadReplies(submission));
+  const scrolledMessageCountRef = useRef(messageCount - unreadCount);
 
   return (
     <FlatList
@@ -55,6 +59,7 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
       )}
       ListHeaderComponent={
         <View style={styles.section}>
+          {submission.isDetached && <DetachedNotice />}
           <StatusTimeline thread={thread} />
           <ReportCard submission={submission} thread={thread} />
           {thread.omittedUpdateCount ? (

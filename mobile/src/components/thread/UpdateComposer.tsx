@@ -10,6 +10,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { MAX_UPDATE_LENGTH, MAX_UPDATE_PHOTO_COUNT } from '@/config/submissionLimits';
 import { usePhotosField } from '@/hooks/submissions/usePhotosField';
 import type { RunPicker } from '@/hooks/submissions/useQueuedForm';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { sizes, spacing, typography } from '@/theme';
 
 const COUNTER_THRESHOLD = 0.8 * MAX_UPDATE_LENGTH;
@@ -26,7 +27,10 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
   // The field is one line high until it has text, even where the placeholder would wrap.
   const isEmpty = useWatch({ name: 'body', compute: (body: string) => body === '' });
   const { fontScale } = useWindowDimensions();
-  const singleLineHeight = sizes.touchTarget + typography.body.lineHeight * (fontScale - 1);
+  const isCompactLayout = useIsCompactLayout();
+  const singleLineHeight =
+    sizes.touchTarget + typography.body.lineHeight * Math.max(0, fontScale - 1);
+  const buttonStyle = { marginTop: (singleLineHeight - sizes.touchTarget) / 2 };
 
   return (
     <>
@@ -41,13 +45,16 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
             Keyboard.dismiss();
             setIsSheetVisible(true);
           }}
+          style={buttonStyle}
         />
         <View style={styles.field}>
           <FormTextField
             name="body"
             label={t('detail.updateLabel')}
             isLabelHidden
-            placeholder={t('detail.updateLabel')}
+            placeholder={t(
+              isCompactLayout ? 'detail.shortUpdatePlaceholder' : 'detail.updateLabel',
+            )}
             requiredMessage={t('detail.updateRequired')}
             characterLimit={MAX_UPDATE_LENGTH}
             counterThreshold={COUNTER_THRESHOLD}
@@ -60,6 +67,7 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
           label={t('detail.sendUpdate')}
           variant="primary"
           onPress={onSubmit}
+          style={buttonStyle}
         />
       </View>
       <PhotoSourceSheet

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { LabelledValue } from '@/components/common';
 import { LinkedPersonCard } from '@/components/people/LinkedPersonCard';
-import { LabelledValue } from '@/components/submissions/LabelledValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TipOffFormValues } from '@/types/submissions';
 import { formatCoordinates } from '@/utils/coordinates';

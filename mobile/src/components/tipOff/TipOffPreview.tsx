@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, SectionLabel, Text } from '@/components/common';
+import { Banner, LabelledValue, SectionLabel, Text } from '@/components/common';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { LabelledValue } from '@/components/submissions/LabelledValue';
 import type { TipOffFormValues } from '@/types/submissions';
 
 import { TipOffDetails } from './TipOffDetails';

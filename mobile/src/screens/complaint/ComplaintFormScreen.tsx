@@ -96,6 +96,7 @@ function CorruptionOffer({ onAccept }: CorruptionOfferProps) {
       title={t('corruption.title')}
       message={t('corruption.message')}
       action={{ label: t('corruption.action'), onPress: onAccept }}
+      isAnnounced
     />
   );
 }

@@ -1,10 +1,10 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ListGroup, ListRow, Screen, SectionLabel, Text } from '@/components/common';
-import { DeleteMyDataDialog } from '@/components/submissions/DeleteMyDataDialog';
-import type { ScreenProps } from '@/navigation/types';
+import { PasscodeRow } from '@/components/passcode/PasscodeRow';
+import { DeleteMyDataRow } from '@/components/submissions/DeleteMyDataRow';
 import { spacing } from '@/theme';
 
 const SECTIONS = [
@@ -36,15 +36,14 @@ const SECTIONS = [
   },
 ] as const;
 
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
+export function PrivacyScreen() {
   const { t } = useTranslation('privacy');
-  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
   return (
     <Screen title={t('title')}>
       <Card tint="green" isFeature style={styles.summary}>
         <Icon name="incognito" size={32} color="green" />
-        <Text variant="header" color="green">
+        <Text role="heading" variant="header" color="green">
           {t('summary.title')}
         </Text>
         <Text color="green">{t('summary.message')}</Text>
@@ -64,24 +63,9 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
       ))}
       <SectionLabel>{t('sections.controls')}</SectionLabel>
       <ListGroup>
-        <ListRow
-          title={t('passcode.title')}
-          subtitle={t('passcode.subtitle')}
-          icon="lock-outline"
-          onPress={() => navigation.navigate('Passcode')}
-        />
-        <ListRow
-          title={t('deleteData.title')}
-          subtitle={t('deleteData.subtitle')}
-          icon="delete-outline"
-          tint="red"
-          onPress={() => setIsDeleteDialogVisible(true)}
-        />
+        <PasscodeRow />
+        <DeleteMyDataRow />
       </ListGroup>
-      <DeleteMyDataDialog
-        isVisible={isDeleteDialogVisible}
-        onClose={() => setIsDeleteDialogVisible(false)}
-      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,10 +8,11 @@ import {
   SectionLabel,
   SkeletonList,
 } from '@/components/common';
+import { PasscodeRow } from '@/components/passcode/PasscodeRow';
 import { NotificationSettings } from '@/components/profile/NotificationSettings';
 import { ProfileDetails } from '@/components/profile/ProfileDetails';
 import { ProfileSyncNotice } from '@/components/profile/ProfileSyncNotice';
-import { DeleteMyDataDialog } from '@/components/submissions/DeleteMyDataDialog';
+import { DeleteMyDataRow } from '@/components/submissions/DeleteMyDataRow';
 import { useProfile, useProfileActions } from '@/hooks/profile/useProfile';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -20,7 +20,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation('profile');
   const { loadStatus } = useProfile();
   const { loadProfile } = useProfileActions();
-  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
   return (
     <Screen title={t('title')}>
@@ -36,13 +35,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
 
       <SectionLabel>{t('privacy.section')}</SectionLabel>
       <ListGroup>
-        <ListRow
-          icon="lock-outline"
-          tint="grey"
-          title={t('privacy.passcode')}
-          subtitle={t('privacy.passcodeHint')}
-          onPress={() => navigation.navigate('Passcode')}
-        />
+        <PasscodeRow />
         <ListRow
           icon="shield-account-outline"
           tint="grey"
@@ -50,18 +43,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           subtitle={t('privacy.policyHint')}
           onPress={() => navigation.navigate('Privacy')}
         />
-        <ListRow
-          icon="delete-outline"
-          tint="red"
-          textColor="red"
-          title={t('privacy.deleteData')}
-          onPress={() => setIsDeleteDialogVisible(true)}
-        />
+        <DeleteMyDataRow />
       </ListGroup>
-      <DeleteMyDataDialog
-        isVisible={isDeleteDialogVisible}
-        onClose={() => setIsDeleteDialogVisible(false)}
-      />
     </Screen>
   );
 }

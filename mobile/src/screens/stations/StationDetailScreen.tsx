@@ -12,6 +12,7 @@ import { useDistanceFormatter } from '@/hooks/stations/useDistanceFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 export function StationDetailScreen({ route }: ScreenProps<'StationDetail'>) {
   const { t } = useTranslation(['stations', 'common']);
@@ -19,10 +20,10 @@ export function StationDetailScreen({ route }: ScreenProps<'StationDetail'>) {
   const formatDistance = useDistanceFormatter();
   const { station, distanceKm } = route.params;
   const { name, kind, lat, lng, address, hours, phones, services } = station;
-  const summary = [
+  const summary = joinDetails(
     t(`common:provinces.${station.province}`),
     distanceKm !== undefined && t('detail.distance', { distance: formatDistance(distanceKm) }),
-  ];
+  );
 
   return (
     <Screen title={t(`kinds.${kind}`)}>
@@ -35,7 +36,7 @@ export function StationDetailScreen({ route }: ScreenProps<'StationDetail'>) {
         <Text role="heading" variant="display">
           {name}
         </Text>
-        <Text color="textSecondary">{summary.filter(Boolean).join(' · ')}</Text>
+        <Text color="textSecondary">{summary}</Text>
         {station.hasVictimSupport && (
           <Chip label={t('filters.victimSupport')} tint="violet" icon="hand-heart-outline" />
         )}

@@ -20,7 +20,7 @@ import type { StationResult } from '@/utils/stations/stationResults';
 const COLLAPSED_HEIGHT_RATIO = 0.5;
 
 export function StationFinderScreen({ navigation, route }: ScreenProps<'StationFinder'>) {
-  const { t } = useTranslation('stations');
+  const { t } = useTranslation(['stations', 'common']);
   const { map } = useAdapters();
   const frame = useSafeAreaFrame();
   const { status, position, requestPosition } = useDevicePosition();
@@ -70,10 +70,14 @@ export function StationFinderScreen({ navigation, route }: ScreenProps<'StationF
     return t(position ? 'sheet.nearest' : 'sheet.alphabetical');
   }
 
-  const showAllAction = {
-    label: t('empty.showAll'),
-    onPress: () => updateCriteria({ filter: 'all' }),
-  };
+  function getEmptyAction() {
+    if (filter !== 'all') {
+      return { label: t('empty.showAll'), onPress: () => updateCriteria({ filter: 'all' }) };
+    }
+    if (searchText) return undefined;
+    return { label: t('common:actions.checkAgain'), onPress: query.refetch };
+  }
+
   const emptyState = (
     <QueryContent query={query} skeleton={<StationListSkeleton />}>
       {() => (
@@ -81,7 +85,7 @@ export function StationFinderScreen({ navigation, route }: ScreenProps<'StationF
           icon="map-search-outline"
           title={t('empty.title')}
           message={t(searchText ? 'empty.searchMessage' : 'empty.message')}
-          action={filter === 'all' ? undefined : showAllAction}
+          action={getEmptyAction()}
         />
       )}
     </QueryContent>

@@ -1,7 +1,7 @@
 import type { StatRegion } from '@qapha/api-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -10,6 +10,7 @@ import {
   SegmentedTabs,
   Select,
   Skeleton,
+  SkeletonGroup,
   StaleDataBanner,
 } from '@/components/common';
 import type { SelectOption } from '@/components/common';
@@ -35,16 +36,11 @@ export function StatisticsScreen() {
   }
 
   const skeleton = (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common:states.loading')}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={sizes.input} borderRadius={radius.card} />
       <Skeleton height={180} borderRadius={radius.sheet} />
       <Skeleton height={250} borderRadius={radius.card} />
-    </View>
+    </SkeletonGroup>
   );
 
   return (

@@ -9,12 +9,9 @@ import {
   useListContentStyle,
 } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
+import { PasscodeRow } from '@/components/passcode/PasscodeRow';
 import { SubmissionRow } from '@/components/submissions/SubmissionRow';
-import {
-  usePasscodeStatus,
-  useSubmissionData,
-  useSubmissionSession,
-} from '@/hooks/submissions/useSubmissionSession';
+import { useSubmissionData, useSubmissionSession } from '@/hooks/submissions/useSubmissionSession';
 import { useAllThreadsRefresh } from '@/hooks/submissions/useThreadRefresh';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsSupportFlow } from '@/hooks/useIsSupportFlow';
@@ -28,10 +25,9 @@ import {
 import { spacing } from '@/theme';
 
 export function MySubmissionsScreen({ navigation }: ScreenProps<'MySubmissions'>) {
-  const { t } = useTranslation(['submissions', 'passcode', 'tipOff']);
+  const { t } = useTranslation(['submissions', 'tipOff']);
   const { queue } = useSubmissionSession();
   const data = useSubmissionData((data) => data);
-  const hasPasscode = usePasscodeStatus() !== 'disabled';
   const isOnline = useIsOnline();
   // A form in the support flow cannot open a draft, so none is listed there.
   const isSupportFlow = useIsSupportFlow();
@@ -83,13 +79,7 @@ export function MySubmissionsScreen({ navigation }: ScreenProps<'MySubmissions'>
               subtitle={t('recover.rowHint')}
               onPress={() => navigation.navigate('Recover')}
             />
-            <ListRow
-              icon="lock-outline"
-              tint={hasPasscode ? 'green' : 'grey'}
-              title={t('passcode:title')}
-              subtitle={t(hasPasscode ? 'passcode:statusOn' : 'passcode:statusOff')}
-              onPress={() => navigation.navigate('Passcode')}
-            />
+            <PasscodeRow />
           </ListGroup>
         }
         ListFooterComponentStyle={styles.footer}

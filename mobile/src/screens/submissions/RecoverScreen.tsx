@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { RecoveryRequest } from '@qapha/api-types';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView, View } from 'react-native';
 
 import { Banner, Button, Text } from '@/components/common';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -27,6 +28,7 @@ export function RecoverScreen({ navigation, route }: ScreenProps<'Recover'>) {
   const { t } = useTranslation('submissions');
   const { http } = useServices();
   const { repository } = useSubmissionSession();
+  const scrollRef = useRef<ScrollView>(null);
   const form = useForm({
     resolver: zodResolver(recoverySchema),
     defaultValues: { reference: route.params?.reference ?? '', pin: '' },
@@ -62,6 +64,7 @@ export function RecoverScreen({ navigation, route }: ScreenProps<'Recover'>) {
       <GuardedScreen
         title={t('recover.title')}
         footer={<Button label={t('recover.submit')} onPress={submitForm} isLoading={isPending} />}
+        scrollRef={scrollRef}
       >
         <Text role="heading" variant="display">
           {t('recover.heading')}
@@ -89,7 +92,11 @@ export function RecoverScreen({ navigation, route }: ScreenProps<'Recover'>) {
           enterKeyHint="done"
           onSubmitEditing={() => void submitForm()}
         />
-        {error && <Banner tint="red" icon="alert-circle-outline" message={describeError()} />}
+        {error && (
+          <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+            <Banner tint="red" icon="alert-circle-outline" message={describeError()} />
+          </View>
+        )}
       </GuardedScreen>
     </FormProvider>
   );

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Banner, QueryContent, SkeletonList, StaleDataBanner } from '@/components/common';
+import { Banner, Button, QueryContent, SkeletonList, StaleDataBanner } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
+import { DetachedNotice } from '@/components/thread/DetachedNotice';
 import { SubmissionMenu } from '@/components/thread/SubmissionMenu';
 import { ThreadList } from '@/components/thread/ThreadList';
 import { UpdateComposer } from '@/components/thread/UpdateComposer';
@@ -60,15 +61,7 @@ function SubmissionDetail({ submission, onRecover }: SubmissionDetailProps) {
 
   function renderFooter() {
     if (submission.isDetached) {
-      return (
-        <Banner
-          tint="amber"
-          icon="link-variant-off"
-          title={t('detail.detachedTitle')}
-          message={t('detail.detachedMessage')}
-          action={{ label: t('detail.recoverHere'), onPress: onRecover }}
-        />
-      );
+      return <Button label={t('detail.recoverHere')} icon="backup-restore" onPress={onRecover} />;
     }
     if (submission.status === 'Closed') {
       return <Banner tint="grey" icon="lock-outline" message={t('detail.closed')} />;
@@ -88,9 +81,13 @@ function SubmissionDetail({ submission, onRecover }: SubmissionDetailProps) {
         <QueryContent
           query={query}
           skeleton={
-            !submission.isDetached && (
-              <SkeletonList rowCount={3} imageSize={0} style={styles.skeleton} />
-            )
+            <ScrollView contentContainerStyle={styles.placeholder}>
+              {submission.isDetached ? (
+                <DetachedNotice />
+              ) : (
+                <SkeletonList rowCount={3} imageSize={0} />
+              )}
+            </ScrollView>
           }
         >
           {(data) => <ThreadList submission={submission} thread={data} onRefresh={refetch} />}
@@ -101,5 +98,5 @@ function SubmissionDetail({ submission, onRecover }: SubmissionDetailProps) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { padding: GUTTER },
+  placeholder: { padding: GUTTER },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, IconBox, ListGroup, ListRow, Screen, SectionLabel } from '@/components/common';
 import { HELPLINES } from '@/config/helplines';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { callNumber } from '@/utils/links';
 
 const GROUPS = [
@@ -24,6 +25,7 @@ const GROUPS = [
 
 export function HelplinesScreen() {
   const { t } = useTranslation('support', { keyPrefix: 'helplines' });
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Screen title={t('title')}>
       <Banner message={t('notice')} />
@@ -34,13 +36,16 @@ export function HelplinesScreen() {
             {lineIds.map((lineId) => {
               const name = t(`lines.${lineId}.name`);
               const number = HELPLINES[lineId];
+              const detail = t(`lines.${lineId}.detail`, { number });
               return (
                 <ListRow
                   key={lineId}
                   title={name}
-                  subtitle={t(`lines.${lineId}.detail`, { number })}
+                  subtitle={detail}
                   accessibilityLabel={t('callLabel', { name, number })}
-                  trailing={<IconBox icon="phone" tint={tint} isRound />}
+                  trailing={!isCompactLayout && <IconBox icon="phone" tint={tint} isRound />}
+                  trailingIcon="phone"
+                  accessibilityHint={detail}
                   onPress={() => callNumber(number)}
                 />
               );

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner, Button } from '@/components/common';
 import { GuardedScreen } from '@/components/passcode/GuardedScreen';
 import { useDevicePosition } from '@/hooks/location/useDevicePosition';
 import { useReturnResult } from '@/hooks/submissions/useScreenResult';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAdapters } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/types';
-import { spacing } from '@/theme';
+import { radius, spacing } from '@/theme';
 import type { MapMarker } from '@/types/adapters';
 import { roundCoordinates } from '@/utils/coordinates';
 import { openSettings } from '@/utils/links';
@@ -39,8 +38,6 @@ export function LocationPickerScreen({ route }: ScreenProps<'LocationPicker'>) {
   }
 
   const noticeName = getNoticeName();
-  const notice = t(`locationPicker.${noticeName}`);
-  useAnnouncement(notice);
   const focusPoint = focusedLocation ?? position;
   const marker: MapMarker | undefined = location && {
     id: 'incident',
@@ -83,23 +80,32 @@ export function LocationPickerScreen({ route }: ScreenProps<'LocationPicker'>) {
         }}
         style={styles.map}
       />
-      <View style={styles.notice}>
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.notice}>
         <Banner
           tint={noticeName === 'instruction' ? 'blue' : 'amber'}
           icon={noticeName === 'instruction' ? 'gesture-tap' : 'map-marker-alert-outline'}
-          message={notice}
+          message={t(`locationPicker.${noticeName}`)}
           action={
             noticeName === 'denied'
               ? { label: t('common:actions.openSettings'), onPress: openSettings }
               : undefined
           }
+          isAnnounced
         />
-      </View>
+      </ScrollView>
     </GuardedScreen>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  notice: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  notice: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    // Enlarged text scrolls instead of covering the map.
+    maxHeight: '40%',
+    borderRadius: radius.card,
+  },
 });

@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/common';
+import { Text } from './Text';
 
 interface LabelledValueProps {
   label: string;
   /** Nothing renders without a value. */
   value?: string | null;
+  /** For public text only: keyboards keep a clipboard history. */
+  isSelectable?: boolean;
 }
 
-export function LabelledValue({ label, value }: LabelledValueProps) {
+export function LabelledValue({ label, value, isSelectable }: LabelledValueProps) {
   if (!value) return null;
   return (
     <View accessible>
       <Text variant="secondary">{label}</Text>
-      <Text>{value}</Text>
+      <Text selectable={isSelectable}>{value}</Text>
     </View>
   );
 }
