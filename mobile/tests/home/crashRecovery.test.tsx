@@ -29,6 +29,7 @@ test('the draft survives a crash', async () => {
   await crashWhileTyping();
 
   await pressButton('Back to Home');
+  await screen.findByText('1 on this phone');
   await pressButton('Send a tip-off');
 
   expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
