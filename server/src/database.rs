@@ -11,9 +11,12 @@ use sea_orm::{
     sqlx::sqlite::{SqliteJournalMode, SqliteSynchronous},
 };
 
-use crate::config::Config;
+use crate::{config::Config, sqlite_options};
 
 const READER_COUNT: u32 = 8;
+const READER_CACHE_KIB: u32 = 2000;
+/// Holds the interior pages that a write passes through at a million submissions.
+const WRITER_CACHE_KIB: u32 = 8000;
 /// Maximum wait for a lock that another process holds.
 const BUSY_TIMEOUT: Duration = Duration::from_secs(5);
 /// Maximum wait for a connection. With `BUSY_TIMEOUT` it stays under the app's 15 s timeout.
@@ -36,6 +39,7 @@ enum Access {
 impl Database {
     /// Creates the database if it is missing and runs pending migrations.
     pub async fn open(config: &Config) -> anyhow::Result<Self> {
+        sqlite_options::disable_memory_statistics();
         let writer = connect_pool(config, Access::Write).await?;
         check_cipher_support(&writer).await?;
         let reader = connect_pool(config, Access::Read).await?;
@@ -80,9 +84,9 @@ impl Database {
 async fn connect_pool(config: &Config, access: Access) -> anyhow::Result<DatabaseConnection> {
     let url = &config.database_url;
     let key = hex::encode(config.secret_key.derive_key("database"));
-    let (connection_count, query_only) = match access {
-        Access::Read => (READER_COUNT, "ON"),
-        Access::Write => (1, "OFF"),
+    let (connection_count, query_only, cache_kib) = match access {
+        Access::Read => (READER_COUNT, "ON", READER_CACHE_KIB),
+        Access::Write => (1, "OFF", WRITER_CACHE_KIB),
     };
     let mut options = ConnectOptions::new(url);
     options
@@ -94,6 +98,11 @@ async fn connect_pool(config: &Config, access: Access) -> anyhow::Result<Databas
         .test_before_acquire(false)
         .sqlx_logging(false)
         .record_stmt_in_spans(false)
+        .map_sqlx_sqlite_pool_opts(|options| {
+            options.after_connect(|connection, _| {
+                Box::pin(sqlite_options::enable_stable_query_plans(connection))
+            })
+        })
         .map_sqlx_sqlite_opts(move |options| {
             options
                 .create_if_missing(true)
@@ -104,6 +113,7 @@ async fn connect_pool(config: &Config, access: Access) -> anyhow::Result<Databas
                 .pragma("secure_delete", "ON")
                 // SQLCipher does not encrypt temporary files.
                 .pragma("temp_store", "MEMORY")
+                .pragma("cache_size", format!("-{cache_kib}"))
                 .pragma("query_only", query_only)
         });
     sea_orm::Database::connect(options)

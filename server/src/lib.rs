@@ -15,5 +15,6 @@ pub mod keys;
 pub mod logging;
 pub mod routes;
 pub mod services;
+mod sqlite_options;
 pub mod state;
 pub mod validation;

@@ -31,7 +31,7 @@ use crate::{
     services::content::{Expiring, get_public_revision, increment_public_revision},
 };
 
-const CAPACITY_BYTES: u64 = 8 * 1024 * 1024;
+const CAPACITY_BYTES: u64 = 4 * 1024 * 1024;
 /// Approximate bookkeeping cost of an entry, so that many empty lists also fill the cache.
 const ENTRY_OVERHEAD_BYTES: usize = 512;
 /// Bounds the memory and CPU time of cache misses.
