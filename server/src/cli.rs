@@ -32,6 +32,8 @@ enum Command {
 }
 
 impl Cli {
+    /// Starts the runtime here, so that the binary crate does not compile each command's future again.
+    #[tokio::main]
     pub async fn run(self) -> anyhow::Result<()> {
         match self.command {
             Command::Serve => commands::serve::run_command().await,
