@@ -11,6 +11,7 @@ pub mod reference;
 pub mod thread;
 pub mod tip_off;
 pub mod update;
+mod update_batch;
 mod update_queue;
 
 use std::time::Duration;

@@ -23,6 +23,24 @@ pub struct MessageContent {
     pub created_at: DateTime<Utc>,
 }
 
+impl MessageContent {
+    pub(super) fn into_model(self, submission_key: i64, position: i64) -> message::Model {
+        message::Model {
+            submission_key,
+            position,
+            id: self.id,
+            author: match self.staff_id {
+                Some(_) => MessageAuthor::Staff,
+                None => MessageAuthor::Citizen,
+            },
+            staff_id: self.staff_id,
+            body: self.body,
+            photo_id: self.photo_id,
+            created_at: self.created_at,
+        }
+    }
+}
+
 pub async fn list_status_events(
     connection: &impl ConnectionTrait,
     submission_key: i64,
@@ -49,19 +67,8 @@ pub async fn append_message(
     submission_key: i64,
     content: MessageContent,
 ) -> Result<message::Model, DbErr> {
-    let message = message::Model {
-        submission_key,
-        position: count_messages(transaction, submission_key).await?,
-        id: content.id,
-        author: match content.staff_id {
-            Some(_) => MessageAuthor::Staff,
-            None => MessageAuthor::Citizen,
-        },
-        staff_id: content.staff_id,
-        body: content.body,
-        photo_id: content.photo_id,
-        created_at: content.created_at,
-    };
+    let position = count_messages(transaction, submission_key).await?;
+    let message = content.into_model(submission_key, position);
     message::Entity::insert(message.clone().into_active_model())
         .exec_without_returning(transaction)
         .await?;

@@ -2,7 +2,10 @@
 
 use tokio::sync::{Mutex, oneshot};
 
-use super::update::{Update, UpdateResult};
+use super::{
+    update::{Update, UpdateResult},
+    update_batch::{MAX_BATCH_SIZE, store_batch},
+};
 use crate::{
     database::Database,
     error::{ApiError, ApiResult},
@@ -11,7 +14,7 @@ use crate::{
 #[derive(Default)]
 pub struct UpdateQueue {
     pending: Mutex<Vec<(Update, oneshot::Sender<UpdateResult>)>>,
-    batch_lock: Mutex<()>,
+    commit_lock: Mutex<()>,
 }
 
 impl UpdateQueue {
@@ -19,7 +22,7 @@ impl UpdateQueue {
     pub async fn commit_update(&self, database: &Database, update: Update) -> UpdateResult {
         let (sender, receiver) = oneshot::channel();
         self.pending.lock().await.push((update, sender));
-        let _guard = self.batch_lock.lock().await;
+        let _guard = self.commit_lock.lock().await;
         if receiver.is_empty() {
             self.commit_pending(database).await;
         }
@@ -28,7 +31,7 @@ impl UpdateQueue {
 
     async fn commit_pending(&self, database: &Database) {
         let (updates, senders): (Vec<_>, Vec<_>) = self.pending.lock().await.drain(..).unzip();
-        let results = match store_batch(database, updates).await {
+        let results = match store_updates(database, &updates).await {
             Ok(results) => results,
             Err(error) => senders.iter().map(|_| Err(error.clone())).collect(),
         };
@@ -39,14 +42,11 @@ impl UpdateQueue {
     }
 }
 
-async fn store_batch(database: &Database, updates: Vec<Update>) -> ApiResult<Vec<UpdateResult>> {
+async fn store_updates(database: &Database, updates: &[Update]) -> ApiResult<Vec<UpdateResult>> {
     let transaction = database.begin_write().await?;
     let mut results = Vec::new();
-    for update in updates {
-        match update.store_message(&transaction).await {
-            Err(error) if error.code.to_status().is_server_error() => return Err(error),
-            result => results.push(result),
-        }
+    for batch in updates.chunks(MAX_BATCH_SIZE) {
+        results.extend(store_batch(&transaction, batch).await?);
     }
     transaction.commit().await?;
     Ok(results)

@@ -77,6 +77,75 @@ async fn a_refused_update_does_not_affect_concurrent_ones() {
 }
 
 #[tokio::test]
+async fn concurrent_updates_reach_their_own_threads() {
+    let (_app, citizen, first_receipt) = start_with_tip_off().await;
+    let receipts = [first_receipt, citizen.send_tip_off(json!({})).await];
+    let targets = receipts.iter().cycle().take(80);
+
+    join_all(targets.map(|receipt| citizen.send_update(receipt, json!({"body": receipt["ref"]}))))
+        .await;
+
+    for receipt in &receipts {
+        let submission = citizen.read_submission(receipt).await;
+        let messages = submission["messages"].as_array().unwrap();
+        let bodies: Vec<_> = messages.iter().map(|message| &message["body"]).collect();
+        assert_eq!(bodies, [&receipt["ref"]; 40]);
+    }
+}
+
+#[tokio::test]
+async fn concurrent_updates_of_the_owner_do_not_admit_another_token() {
+    let (app, owner, receipt) = start_with_tip_off().await;
+    let other_citizen = app.create_citizen().await;
+    let senders = [&owner, &other_citizen].repeat(10);
+
+    let responses = join_all(
+        senders
+            .iter()
+            .map(|sender| sender.send_update(&receipt, json!({}))),
+    )
+    .await;
+
+    assert_eq!(
+        (count_status(&responses, 201), count_status(&responses, 404)),
+        (10, 10)
+    );
+    assert_eq!(app.count_rows("submission_message").await, 10);
+}
+
+#[tokio::test]
+async fn an_update_advances_updated_at() {
+    let (_app, citizen, receipt) = start_with_tip_off().await;
+
+    let update = citizen
+        .send_update(&receipt, json!({}))
+        .await
+        .expect_json(201);
+
+    assert_eq!(
+        citizen.read_submission(&receipt).await["updatedAt"],
+        update["createdAt"]
+    );
+}
+
+#[tokio::test]
+async fn an_update_never_moves_updated_at_back() {
+    let (app, citizen, receipt) = start_with_tip_off().await;
+    app.execute_sql("UPDATE submission SET updated_at = '2999-01-01T00:00:00+00:00'")
+        .await;
+
+    citizen
+        .send_update(&receipt, json!({}))
+        .await
+        .expect_status(201);
+
+    assert_eq!(
+        citizen.read_submission(&receipt).await["updatedAt"],
+        "2999-01-01T00:00:00Z"
+    );
+}
+
+#[tokio::test]
 async fn a_closed_submission_takes_no_update() {
     let (app, citizen, receipt) = start_with_tip_off().await;
     app.execute_sql(CLOSE_SUBMISSION).await;
