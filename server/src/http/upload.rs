@@ -35,6 +35,8 @@ impl FromRequest<AppState> for FileUpload {
                 let mut upload = Self::default();
                 while let Some(chunk) = part.chunk().await? {
                     upload.append_chunk(&chunk, &state.photo_pipeline.upload_budget)?;
+                    // A fast upload would otherwise keep its thread from other requests.
+                    tokio::task::yield_now().await;
                 }
                 return Ok(upload);
             }

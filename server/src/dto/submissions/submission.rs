@@ -139,19 +139,19 @@ pub struct StatusEvent {
     pub created_at: DateTime<Utc>,
 }
 
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SubmissionMessage {
-    id: Uuid,
-    parent_id: Uuid,
-    parent_kind: SubmissionKind,
-    author: MessageAuthor,
-    body: String,
+    pub id: Uuid,
+    pub parent_id: Uuid,
+    pub parent_kind: SubmissionKind,
+    pub author: MessageAuthor,
+    pub body: String,
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
-    photo_id: Option<Uuid>,
+    pub photo_id: Option<Uuid>,
     /// For a citizen's update to a complaint, the start of the day.
-    created_at: DateTime<Utc>,
+    pub created_at: DateTime<Utc>,
 }
 
 impl SubmissionMessage {

@@ -1,9 +1,14 @@
 //! Reads of the committed statistics.
 
+use std::cmp::Reverse;
+
+use chrono::NaiveDate;
 use sea_orm::{
-    ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QueryTrait, Select,
+    ColumnTrait, DatabaseConnection, DbBackend, EntityTrait, FromQueryResult, QueryFilter,
+    QueryOrder, QueryTrait, Select, Statement,
     sea_query::{Expr, ExprTrait},
 };
+use serde::Deserialize;
 
 use super::{category::Category, period::Period, region::Region};
 use crate::{
@@ -16,6 +21,33 @@ use crate::{
     services::stations::names::{parse_province, split_province_suffix},
     validation::omit_blank,
 };
+
+/// The counts come as one JSON array, because the driver's cost per row exceeds that of the query.
+const SERIES_QUERY: &str = "
+    SELECT id AS category_id, name AS category_name,
+        (SELECT json_group_array(
+            json_array(period, revision_id, value, is_sum, source, published_at))
+         FROM crime_count JOIN stat_revision ON stat_revision.id = revision_id
+         WHERE region_id = ? AND category_id = stat_category.id AND is_committed) AS counts
+    FROM stat_category WHERE key = ?";
+
+#[derive(FromQueryResult)]
+struct SeriesRow {
+    category_id: i64,
+    category_name: String,
+    counts: String,
+}
+
+/// The fields are in the order of `json_array` in `SERIES_QUERY`.
+#[derive(Deserialize)]
+struct SeriesCount {
+    period: u16,
+    revision_id: i64,
+    value: u32,
+    is_sum: u8,
+    source: String,
+    published_at: NaiveDate,
+}
 
 pub(super) fn select_committed_counts() -> Select<crime_count::Entity> {
     crime_count::Entity::find()
@@ -135,40 +167,37 @@ pub async fn load_series(
     reader: &DatabaseConnection,
     filter: &SeriesFilter,
 ) -> ApiResult<Page<CrimeStat>> {
-    let region = find_region(reader, filter.region_level, filter.region.as_deref()).await?;
-    let category = stat_category::Entity::find()
-        .filter(stat_category::Column::Key.eq(Category::parse(&filter.category).key))
-        .one(reader)
-        .await?;
-    let Some((region, category)) = region.zip(category) else {
+    let Some(region) = find_region(reader, filter.region_level, filter.region.as_deref()).await?
+    else {
         return Ok(Page::from_items(Vec::new()));
     };
-    let mut rows = select_committed_counts()
-        .select_also(stat_revision::Entity)
-        .filter(crime_count::Column::RegionId.eq(region.id))
-        .filter(crime_count::Column::CategoryId.eq(category.id))
-        .order_by_asc(crime_count::Column::Period)
-        .order_by_desc(crime_count::Column::RevisionId)
-        .all(reader)
-        .await?;
-    rows.dedup_by_key(|(count, _)| count.period);
-    let items = rows.into_iter().filter_map(|(count, revision)| {
-        let revision = revision?;
+    let values = [
+        region.id.into(),
+        Category::parse(&filter.category).key.into(),
+    ];
+    let statement = Statement::from_sql_and_values(DbBackend::Sqlite, SERIES_QUERY, values);
+    let Some(series) = SeriesRow::find_by_statement(statement).one(reader).await? else {
+        return Ok(Page::from_items(Vec::new()));
+    };
+    let mut counts: Vec<SeriesCount> =
+        serde_json::from_str(&series.counts).map_err(ApiError::internal)?;
+    counts.sort_by_key(|count| (count.period, Reverse(count.revision_id)));
+    counts.dedup_by_key(|count| count.period);
+    Ok(Page::from_items(counts).map_items(|count| {
         let period = Period(count.period);
-        Some(CrimeStat {
-            id: format!("{}-{}-{}", region.id, category.id, count.period),
+        CrimeStat {
+            id: format!("{}-{}-{}", region.id, series.category_id, count.period),
             region: region.name.clone(),
             region_level: region.level,
-            category: category.name.clone(),
+            category: series.category_name.clone(),
             period: period.to_string(),
             period_group: period.get_group(),
             count: count.value,
-            is_sum: count.is_sum,
-            source: revision.source,
-            published_at: revision.published_at,
-        })
-    });
-    Ok(Page::from_items(items.collect()))
+            is_sum: count.is_sum != 0,
+            source: count.source,
+            published_at: count.published_at,
+        }
+    }))
 }
 
 /// Parses a `CrimeStat` id into its region id, category id and period.

@@ -1,68 +1,97 @@
 //! A submission with its thread, as its owner sees it.
 
+use chrono::{DateTime, Utc};
 use sea_orm::{ConnectionTrait, DbBackend, FromQueryResult, QueryResult, Statement};
-use serde::de::DeserializeOwned;
+use serde::{Deserialize, de::DeserializeOwned};
 use uuid::Uuid;
 
 use super::{identity::Uid, thread::THREAD_PAGE_SIZE};
 use crate::{
-    dto::submissions::Submission,
-    entities::submissions::submission,
+    dto::submissions::{Submission, SubmissionMessage},
+    entities::submissions::{MessageAuthor, submission},
     error::{ApiError, ApiResult},
 };
 
 /// The app's most frequent private read. One statement gives one snapshot for one round trip to the
 /// connection's thread; the same read through entities needs a transaction and five round trips.
 ///
-/// A sender can add any number of updates, so only the newest `?3` messages are read, and before
-/// them only the replies, whose number staff control.
+/// An aggregate keeps the order of its subquery; its own `ORDER BY` would open a temporary table.
 const SUBMISSION_QUERY: &str = "
-    SELECT parent.*,
+    SELECT *,
+        (SELECT json_group_array(json_object('status', status, 'createdAt', created_at))
+         FROM (SELECT * FROM status_event WHERE submission_key = key ORDER BY position)
+        ) AS status_events,
         (SELECT json_group_array(
-            json_object('status', status, 'createdAt', created_at) ORDER BY position)
-         FROM status_event WHERE submission_key = parent.key) AS status_events,
-        (SELECT json_group_array(
-            json_object(
-                'id', hex(id), 'parentId', hex(parent.id), 'parentKind', parent.kind,
-                'author', author, 'body', body, 'photoId', nullif(hex(photo_id), ''),
-                'createdAt', created_at
-            ) ORDER BY position)
-         FROM (
-            SELECT * FROM submission_message INDEXED BY reply_by_submission
-            WHERE submission_key = parent.key AND position < message_count - ?3 AND author = 'staff'
-            UNION ALL
-            SELECT * FROM submission_message
-            WHERE submission_key = parent.key AND position >= message_count - ?3
-         )) AS messages
-    FROM (
-        SELECT *,
-            (SELECT coalesce(max(position) + 1, 0) FROM submission_message
-             WHERE submission_key = key) AS message_count
-        FROM submission WHERE id = ?1 AND owner_uid = ?2
-    ) AS parent";
+            json_array(position, hex(id), author, body, nullif(hex(photo_id), ''), created_at))
+         FROM (SELECT * FROM submission_message WHERE submission_key = key
+               ORDER BY position DESC LIMIT ?)
+        ) AS newest_messages
+    FROM submission WHERE id = ? AND owner_uid = ?";
 
+const OLDER_REPLIES_QUERY: &str = "
+    SELECT * FROM submission_message INDEXED BY reply_by_submission
+    WHERE submission_key = ? AND position < ? AND author = 'staff' ORDER BY position DESC";
+
+/// The fields are in the order of `json_array` in `SUBMISSION_QUERY`.
+#[derive(Deserialize, FromQueryResult)]
+struct MessageRow {
+    position: i64,
+    id: Uuid,
+    author: MessageAuthor,
+    body: String,
+    photo_id: Option<Uuid>,
+    created_at: DateTime<Utc>,
+}
+
+/// A sender can add any number of updates, so only the newest `THREAD_PAGE_SIZE` messages are read,
+/// and before them only the replies, whose number staff control.
 pub async fn read_submission(
     connection: &impl ConnectionTrait,
     uid: &Uid,
     id: Uuid,
 ) -> ApiResult<Submission> {
     let values = [
+        THREAD_PAGE_SIZE.into(),
         id.into(),
         uid.derive_owner_uid(id).into(),
-        THREAD_PAGE_SIZE.into(),
     ];
     let statement = Statement::from_sql_and_values(DbBackend::Sqlite, SUBMISSION_QUERY, values);
     let row = connection
         .query_one_raw(statement)
         .await?
         .ok_or_else(|| ApiError::not_found("submission"))?;
-    Submission::new(
-        submission::Model::from_query_result(&row, "")?,
-        parse_json_column(&row, "status_events")?,
-        parse_json_column(&row, "messages")?,
-        row.try_get::<u32>("", "message_count")? as usize,
-    )
-    .ok_or_else(|| ApiError::internal("a submission lacks a column that its kind requires"))
+    let parent = submission::Model::from_query_result(&row, "")?;
+
+    let mut message_rows: Vec<MessageRow> = parse_json_column(&row, "newest_messages")?;
+    let message_count = message_rows.first().map_or(0, |newest| newest.position + 1);
+    if let Some(oldest) = message_rows.last().filter(|oldest| oldest.position > 0) {
+        // A stored message never changes, so this read needs no common snapshot.
+        let values = [parent.key.into(), oldest.position.into()];
+        let statement =
+            Statement::from_sql_and_values(DbBackend::Sqlite, OLDER_REPLIES_QUERY, values);
+        message_rows.extend(
+            MessageRow::find_by_statement(statement)
+                .all(connection)
+                .await?,
+        );
+    }
+    let messages = message_rows
+        .into_iter()
+        .rev()
+        .map(|message| SubmissionMessage {
+            id: message.id,
+            parent_id: parent.id,
+            parent_kind: parent.kind,
+            author: message.author,
+            body: message.body,
+            photo_id: message.photo_id,
+            created_at: message.created_at,
+        })
+        .collect();
+
+    let status_events = parse_json_column(&row, "status_events")?;
+    Submission::new(parent, status_events, messages, message_count as usize)
+        .ok_or_else(|| ApiError::internal("a submission lacks a column that its kind requires"))
 }
 
 fn parse_json_column<T: DeserializeOwned>(row: &QueryResult, column: &str) -> ApiResult<T> {
