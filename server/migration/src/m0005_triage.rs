@@ -2,17 +2,20 @@
 
 use sea_orm_migration::{prelude::*, schema::*};
 
-/// `services::triage::filter` repeats the expressions and conditions of the first three.
+/// `services::triage::filter` repeats the expressions and conditions of the first three. They end
+/// with `created_at`, so that a date filter reads no table row.
 const INDEXES: &str = "
     CREATE INDEX submission_by_subject
-    ON submission (kind, coalesce(category, complaint_type), status, priority);
+    ON submission (kind, coalesce(category, complaint_type), status, priority, key, created_at);
 
     CREATE INDEX open_submission_by_assignee
-    ON submission (assignee_id, kind, coalesce(category, complaint_type), status, priority)
+    ON submission (
+        assignee_id, kind, coalesce(category, complaint_type), status, priority, key, created_at
+    )
     WHERE status <> 'Closed';
 
     CREATE INDEX updated_submission_by_subject
-    ON submission (kind, coalesce(category, complaint_type), status, priority)
+    ON submission (kind, coalesce(category, complaint_type), status, priority, key, created_at)
     WHERE has_unread_update = 1;
 
     CREATE INDEX submission_by_person ON submission (person_of_interest_id)

@@ -9,6 +9,8 @@ use crate::dto::triage::InboxView;
 
 /// A longer list of alternatives excludes too few submissions to repay its index lookups.
 const MAX_FACET_ALTERNATIVES: usize = 2;
+/// Enough for one subject with either one status or one priority.
+const MAX_COMBINATION_COUNT: usize = 4;
 
 /// Matches the newest `limit` submissions within `keys` that pass `filter` and hold every word of
 /// `text`. The filter's SQL condition decides; its facets only let the index skip ahead.
@@ -56,6 +58,27 @@ fn list_facet_clauses(filter: &InboxFilter) -> Vec<String> {
         InboxView::Updates => Some("viewUpdates".to_owned()),
         InboxView::Closed | InboxView::All => None,
     };
+    let mut token_groups = list_filter_tokens(filter);
+    token_groups.extend(view_token.map(|token| vec![token]));
+    token_groups
+        .iter()
+        .map(|alternatives| format!("facets: ({})", alternatives.join(" OR ")))
+        .collect()
+}
+
+/// Returns groups of tokens. A submission that passes `filter` has one token of each group.
+fn list_filter_tokens(filter: &InboxFilter) -> Vec<Vec<String>> {
+    // Common values can be rare together, and intersecting their tokens would then visit them all.
+    let mut combinations = Vec::new();
+    for subject in &filter.subjects {
+        for status in &filter.statuses {
+            let priorities = filter.priorities.iter();
+            combinations.extend(priorities.map(|priority| format!("{subject}{status}{priority}")));
+        }
+    }
+    if combinations.len() <= MAX_COMBINATION_COUNT {
+        return vec![combinations];
+    }
     let facets = [
         ("subject", &filter.subjects),
         ("status", &filter.statuses),
@@ -65,13 +88,10 @@ fn list_facet_clauses(filter: &InboxFilter) -> Vec<String> {
         .into_iter()
         .filter(|(_, values)| values.len() <= MAX_FACET_ALTERNATIVES)
         .map(|(name, values)| {
-            let tokens: Vec<_> = values
+            values
                 .iter()
                 .map(|value| format!("{name}{value}"))
-                .collect();
-            tokens.join(" OR ")
+                .collect()
         })
-        .chain(view_token)
-        .map(|alternatives| format!("facets: ({alternatives})"))
         .collect()
 }

@@ -38,6 +38,7 @@ const DOCUMENT_SQL: &str = "
             'subject' || coalesce(category, complaint_type),
             'status' || status,
             'priority' || priority,
+            coalesce(category, complaint_type) || status || priority,
             CASE WHEN status <> 'Closed' THEN 'viewOpen viewAssignee' || hex(assignee_id) END,
             CASE WHEN has_unread_update THEN 'viewUpdates' END)
     FROM submission";
