@@ -45,6 +45,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   header: 1.7,
   title: 1.9,
+  bodyStrong: 1.8,
 };
 
 /** For buttons and bars, which do not scroll and would otherwise cover the content. */

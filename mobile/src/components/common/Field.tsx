@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -16,6 +17,7 @@ export interface FieldProps {
   error?: string;
   /** For example "97 / 2,000". */
   counter?: string;
+  footerStyle?: StyleProp<ViewStyle>;
 }
 
 /** The label above a control, and the hint, error and counter below it. */
@@ -25,6 +27,7 @@ export function Field({
   hint,
   error,
   counter,
+  footerStyle,
   children,
 }: FieldProps & { children: ReactNode }) {
   const isCompactLayout = useIsCompactLayout();
@@ -34,7 +37,7 @@ export function Field({
       {!isLabelHidden && <Text variant="control">{label}</Text>}
       {children}
       {Boolean(error || hint || counter) && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, footerStyle]}>
           {error ? <Icon name="alert-circle" size={17} color="red" /> : null}
           <Text
             role={error ? 'alert' : undefined}

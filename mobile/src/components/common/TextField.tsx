@@ -18,6 +18,7 @@ export function TextField({
   hint,
   error,
   counter,
+  footerStyle,
   style,
   onFocus,
   onBlur,
@@ -28,7 +29,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} counter={counter}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      counter={counter}
+      footerStyle={footerStyle}
+    >
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -2,10 +2,11 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NAME_LENGTH } from '@/config/submissionLimits';
+import { preventLineBreaks } from '@/utils/text';
 
 import { FormTextField } from './FormTextField';
 
-const EXAMPLE_PHONE_NUMBER = '082 123 4567';
+const EXAMPLE_PHONE_NUMBER = preventLineBreaks('082 123 4567');
 
 interface ContactFieldsProps {
   nameField: string;

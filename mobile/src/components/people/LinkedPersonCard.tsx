@@ -6,7 +6,7 @@ import { PublicImage } from '@/components/content/PublicImage';
 import { usePerson } from '@/hooks/people/usePeople';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { radius, spacing } from '@/theme';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 
 interface LinkedPersonCardProps {
   personId: string;
@@ -35,7 +35,9 @@ export function LinkedPersonCard({ personId, onRemove }: LinkedPersonCardProps) 
           {person ? (person.name ?? t('unidentified')) : t('linked.unavailable')}
         </Text>
         {person && (
-          <Text variant="caption">{joinDetails(t(`kinds.${person.kind}`), person.caseNumber)}</Text>
+          <Text variant="caption">
+            {joinDetails(t(`kinds.${person.kind}`), preventLineBreaks(person.caseNumber))}
+          </Text>
         )}
       </View>
       {onRemove && <IconButton icon="close" label={t('linked.remove')} onPress={onRemove} />}

@@ -91,5 +91,5 @@ const useStyles = createStyles(({ tints }) => ({
     borderRadius: radius.box,
     backgroundColor: tints.grey.fill,
   },
-  fullSize: { aspectRatio: 4 / 5, borderRadius: spacing.lg, backgroundColor: tints.grey.fill },
+  fullSize: { aspectRatio: 3 / 4, borderRadius: spacing.lg, backgroundColor: tints.grey.fill },
 }));

@@ -46,9 +46,9 @@ export function ThreadList({ submission, thread, onRefresh }: ThreadListProps) {
     if (hasRejectedUpdate) void onRefresh();
   }, [hasRejectedUpdate, onRefresh]);
 
-  // The list follows its end from an unread or new message until the user scrolls.
+  // The list follows its end from an unread, unsent or new message until the user scrolls.
   const listRef = useRef<FlatList>(null);
-  const scrolledMessageCountRef = useRef(messageCount - unreadCount);
+  const scrolledMessageCountRef = useRef(messages.length - unreadCount);
 
   return (
     <FlatList

@@ -59,6 +59,7 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
             characterLimit={MAX_UPDATE_LENGTH}
             counterThreshold={COUNTER_THRESHOLD}
             multiline
+            footerStyle={styles.fieldFooter}
             style={[styles.input, isEmpty && { maxHeight: singleLineHeight }]}
           />
         </View>
@@ -82,6 +83,8 @@ export function UpdateComposer({ runPicker, onSubmit }: UpdateComposerProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, marginHorizontal: -spacing.xs },
   field: { flex: 1 },
+  // The error and the counter also use the width under the two buttons.
+  fieldFooter: { marginHorizontal: -(sizes.touchTarget + spacing.sm) },
   input: {
     minHeight: sizes.touchTarget,
     maxHeight: 136,
