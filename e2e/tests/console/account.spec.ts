@@ -9,6 +9,8 @@ import {
   submitSignIn,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { openRecord } from './support/inbox';
+import { createTipOff } from './support/records';
 
 /** Enrols a new account and signs in again, up to the step that asks for the code. */
 async function reachCodeStep(page, backend) {
@@ -75,4 +77,18 @@ test('staff change their own password by giving the current one', async ({
   await submitSignIn(page, { ...member, password: 'another long password' });
 
   await expectSignedIn(page);
+});
+
+test('Back shows no record after sign-out', async ({ backend, openConsole }) => {
+  const page = await openConsole('operator');
+  const tipOff = await createTipOff(backend);
+  await openRecord(page, tipOff);
+  await page.goto('/console/overview');
+  await signOut(page);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL(tipOff.consolePath);
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect(await page.content()).not.toContain(tipOff.ref);
 });

@@ -10,8 +10,8 @@ import {
   getRows,
   getThread,
   openRecord,
-  searchFor,
   sendReply,
+  submitSearch,
 } from './support/inbox';
 import { createComplaint, createTipOff, createUniqueWord } from './support/records';
 
@@ -96,7 +96,7 @@ test('bulk spam closure skips a record that changed after it was selected', asyn
   const description = `Buy cheap airtime today with code ${word}.`;
   const records = await Promise.all([1, 2, 3].map(() => createTipOff(backend, { description })));
   const page = await openConsole('operator');
-  await searchFor(page, word);
+  await submitSearch(page, word);
   await page.getByRole('button', { name: /^Open/ }).click();
   await expect(getRows(page)).toHaveCount(3);
 

@@ -7,7 +7,7 @@ import {
   getRows,
   getThread,
   openRecord,
-  searchFor,
+  submitSearch,
 } from './support/inbox';
 import { changeRecord, createTipOff, createUniqueWord } from './support/records';
 
@@ -69,7 +69,7 @@ test('filters narrow a search and are restored from the address', async ({
   await expect(getRows(page)).toHaveCount(2);
   await page.getByLabel('Priority').selectOption('Urgent');
   await page.reload();
-  await searchFor(page, word);
+  await submitSearch(page, word);
 
   await expect(getRows(page)).toHaveText([new RegExp(urgentFirearms.ref)]);
   await expect(page.getByLabel('Category')).toHaveValue('firearms');
@@ -83,7 +83,7 @@ test('search text enters neither the browser history nor its storage', async ({
   const tipOff = await createTipOff(backend, { description: `The dealer is known as ${word}.` });
   const page = await openConsole('operator');
 
-  await searchFor(page, word);
+  await submitSearch(page, word);
   await getRow(page, tipOff).click();
 
   await expectOpenRecord(page, tipOff);
@@ -97,6 +97,34 @@ test('search text enters neither the browser history nor its storage', async ({
     ]),
   );
   expect(browserState).not.toContain(word);
+});
+
+test('the status filter shows only records with that status', async ({ backend, openConsole }) => {
+  const received = await createTipOff(backend);
+  const underReview = await createTipOff(backend);
+  await changeRecord(await signInStaff(backend.url, 'operator'), underReview, 'status', {
+    status: 'UnderReview',
+  });
+  const page = await openConsole('operator');
+
+  await page.getByRole('button', { name: 'Filters', exact: true }).click();
+  await page.getByLabel('Status').selectOption('Under review');
+
+  await expect(getRow(page, underReview)).toBeVisible();
+  await expect(getRow(page, received)).toBeHidden();
+});
+
+test('a claim moves a record from Unassigned to Mine', async ({ backend, openConsole }) => {
+  const tipOff = await createTipOff(backend);
+  const page = await openConsole('operator');
+  await page.getByRole('button', { name: 'Unassigned' }).click();
+  await getRow(page, tipOff).click();
+
+  await page.getByRole('button', { name: 'Claim' }).click();
+
+  await expect(getRow(page, tipOff)).toBeHidden();
+  await page.getByRole('button', { name: 'Mine' }).click();
+  await expect(getRow(page, tipOff)).toBeVisible();
 });
 
 test('a date filter excludes later records until it is cleared', async ({
@@ -136,7 +164,7 @@ test('Load more appends the next page', async ({ backend, openConsole }) => {
   const oldest = await createTipOff(backend, { description });
   for (let index = 0; index < 50; index++) await createTipOff(backend, { description });
   const page = await openConsole('operator');
-  await searchFor(page, word);
+  await submitSearch(page, word);
   await expect(getRows(page)).toHaveCount(50);
 
   await page.getByRole('button', { name: 'Load more' }).click();

@@ -89,3 +89,11 @@ test('a publisher sees no linked tip-offs', async ({ backend, openConsole }) => 
   await expect(getPreview(page)).toContainText(person.name!);
   await expect(page.getByText('Linked tip-offs')).toHaveCount(0);
 });
+
+test('an operator cannot open the form for a new person', async ({ openConsole }) => {
+  const page = await openConsole('operator');
+
+  await page.goto('/console/people/new');
+
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});

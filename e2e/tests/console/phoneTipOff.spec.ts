@@ -1,5 +1,6 @@
-import { signInCitizen } from '@qapha/dev';
+import { signInCitizen, TEST_LOGINS } from '@qapha/dev';
 
+import { submitSignIn } from './support/accounts';
 import { expect, test as base } from './support/fixtures';
 import { expectOpenRecord } from './support/inbox';
 
@@ -67,4 +68,15 @@ test('a partly typed date is not saved as no date', async ({ page }) => {
   await page.getByRole('button', { name: 'Save and get PIN' }).click();
 
   await expect(page.getByLabel('When')).toBeFocused();
+});
+
+test('the caller’s words survive the end of the session', async ({ page }) => {
+  await page.getByLabel('Suspect').fill('Drives a red truck.');
+
+  await page.request.delete('/staff/sessions/current');
+  await submitSignIn(page, TEST_LOGINS.operator);
+  await page.getByRole('button', { name: 'Phone tip-off' }).click();
+
+  await expect(page.getByLabel('What happened')).toHaveValue(DESCRIPTION);
+  await expect(page.getByLabel('Suspect')).toHaveValue('Drives a red truck.');
 });

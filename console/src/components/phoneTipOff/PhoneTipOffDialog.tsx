@@ -21,13 +21,14 @@ interface PhoneTipOffDialogProps {
 
 export function PhoneTipOffDialog({ onClose }: PhoneTipOffDialogProps) {
   const createTipOff = useCreatePhoneTipOff();
-  const [descriptionDraft, setDescriptionDraft] = useDraft('phoneTipOff');
+  const [descriptionDraft, setDescriptionDraft] = useDraft('phoneTipOff.description');
+  const [suspectDraft, setSuspectDraft] = useDraft('phoneTipOff.suspectInfo');
   const form = useForm({
     initialValues: {
       description: descriptionDraft,
       category: '' as TipOffCategory | '',
       incidentAt: '',
-      suspectInfo: '',
+      suspectInfo: suspectDraft,
       anonymous: true,
       reporterName: '',
       reporterPhone: '',
@@ -36,8 +37,16 @@ export function PhoneTipOffDialog({ onClose }: PhoneTipOffDialogProps) {
       description: validateLength(20, MAX_DESCRIPTION_LENGTH),
       category: isNotEmpty('Choose a category.'),
     },
-    onValuesChange: ({ description }) => setDescriptionDraft(description),
+    onValuesChange: ({ description, suspectInfo }) => {
+      setDescriptionDraft(description);
+      setSuspectDraft(suspectInfo);
+    },
   });
+
+  function clearDrafts() {
+    setDescriptionDraft('');
+    setSuspectDraft('');
+  }
 
   const handleSubmit = form.onSubmit(
     ({ category, incidentAt, reporterName, reporterPhone, ...values }) => {
@@ -50,7 +59,7 @@ export function PhoneTipOffDialog({ onClose }: PhoneTipOffDialogProps) {
           incidentAt: incidentAt ? parseDateTimeInput(incidentAt) : undefined,
         },
         {
-          onSuccess: () => setDescriptionDraft(''),
+          onSuccess: clearDrafts,
           onError: (error) => form.setErrors(getFieldErrors(error)),
         },
       );
@@ -58,7 +67,7 @@ export function PhoneTipOffDialog({ onClose }: PhoneTipOffDialogProps) {
   );
 
   function discardAndClose() {
-    setDescriptionDraft('');
+    clearDrafts();
     onClose();
   }
 
@@ -76,7 +85,7 @@ export function PhoneTipOffDialog({ onClose }: PhoneTipOffDialogProps) {
       title="Tip-off taken by phone"
       submitLabel="Save and get PIN"
       size={620}
-      isDirty={form.isDirty() || descriptionDraft !== ''}
+      isDirty={form.isDirty() || descriptionDraft !== '' || suspectDraft !== ''}
       mutation={createTipOff}
       onSubmit={handleSubmit}
       onClose={discardAndClose}

@@ -15,7 +15,7 @@ interface PhotoGalleryProps {
 export function PhotoGallery({ submissionId, photoIds }: PhotoGalleryProps) {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const urls = photoIds.map((photoId) => getPhotoUrl(submissionId, photoId));
-  const moveBy = (offset: number) =>
+  const shiftIndex = (offset: number) =>
     setOpenIndex(((openIndex ?? 0) + offset + urls.length) % urls.length);
 
   return (
@@ -31,8 +31,8 @@ export function PhotoGallery({ submissionId, photoIds }: PhotoGalleryProps) {
           size={1100}
           onClose={() => setOpenIndex(null)}
           onKeyDown={getHotkeyHandler([
-            ['ArrowLeft', () => moveBy(-1)],
-            ['ArrowRight', () => moveBy(1)],
+            ['ArrowLeft', () => shiftIndex(-1)],
+            ['ArrowRight', () => shiftIndex(1)],
           ])}
         >
           <Group wrap="nowrap" gap="sm">
@@ -41,7 +41,7 @@ export function PhotoGallery({ submissionId, photoIds }: PhotoGalleryProps) {
                 icon={mdiChevronLeft}
                 label="Previous photo"
                 variant="default"
-                onClick={() => moveBy(-1)}
+                onClick={() => shiftIndex(-1)}
               />
             )}
             <Image
@@ -59,7 +59,7 @@ export function PhotoGallery({ submissionId, photoIds }: PhotoGalleryProps) {
                 icon={mdiChevronRight}
                 label="Next photo"
                 variant="default"
-                onClick={() => moveBy(1)}
+                onClick={() => shiftIndex(1)}
               />
             )}
           </Group>

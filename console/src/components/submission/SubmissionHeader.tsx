@@ -49,11 +49,11 @@ export function SubmissionHeader({ submission }: SubmissionProps) {
     if (status === 'Closed') setDialogName('close');
     else changeStatus.mutateAsync({ status }).catch(showError);
   }
-  const reopen = () => selectStatus(KINDS[submission.kind].reopenedStatus);
+  const reopenRecord = () => selectStatus(KINDS[submission.kind].reopenedStatus);
 
   useShortcut('refer', () => setDialogName('refer'), !isClosed);
   useShortcut('close', () => setDialogName('close'), !isClosed);
-  useShortcut('reopen', reopen, isClosed);
+  useShortcut('reopen', reopenRecord, isClosed);
   useShortcut('linkDuplicate', () => setDialogName('duplicate'));
 
   return (
@@ -131,7 +131,7 @@ export function SubmissionHeader({ submission }: SubmissionProps) {
         <Button
           leftSection={<Icon path={mdiRestore} />}
           loading={changeStatus.isPending}
-          onClick={reopen}
+          onClick={reopenRecord}
         >
           Reopen
         </Button>

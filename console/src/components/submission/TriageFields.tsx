@@ -27,9 +27,9 @@ export function TriageFields({ submission }: SubmissionProps) {
   const canClaim = !assignee && submission.status !== 'Closed';
 
   // `mutateAsync` also reports a failure after the next record has been opened; `mutate` does not.
-  const assignTo = (staffId: string) =>
+  const assignRecord = (staffId: string) =>
     changeAssignee.mutateAsync({ assigneeId: staffId || undefined }).catch(showError);
-  useShortcut('claim', () => assignTo(session.id), canClaim);
+  useShortcut('claim', () => assignRecord(session.id), canClaim);
 
   return (
     <>
@@ -57,7 +57,7 @@ export function TriageFields({ submission }: SubmissionProps) {
           shortcut="assign"
           options={assigneeOptions}
           value={assignee?.id ?? ''}
-          onChange={assignTo}
+          onChange={assignRecord}
         >
           <UnstyledButton
             aria-label={`Assigned to: ${assigneeName}`}
@@ -73,7 +73,7 @@ export function TriageFields({ submission }: SubmissionProps) {
           variant="light"
           size="xs"
           loading={changeAssignee.isPending}
-          onClick={() => assignTo(session.id)}
+          onClick={() => assignRecord(session.id)}
         >
           Claim
         </Button>

@@ -4,7 +4,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { useSession } from '@/hooks/useSession';
 import { type DraftStore, openDraftStore } from '@/utils/triage/draftStore';
 
-type DraftName = `${'reply' | 'note' | 'referral'}.${string}` | 'phoneTipOff';
+type DraftName = `${'reply' | 'note' | 'referral' | 'phoneTipOff'}.${string}`;
 
 export const DraftStoreContext = createContext<DraftStore | null>(null);
 

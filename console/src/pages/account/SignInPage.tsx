@@ -23,11 +23,11 @@ export function SignInPage({ hasSessionEnded }: SignInPageProps) {
   });
 
   if (hasProblemCode(signIn.error, 'totpRequired')) {
-    const restart = () => {
+    const restartSignIn = () => {
       form.reset();
       signIn.reset();
     };
-    return <SecondFactorStep credentials={form.values} onBack={restart} />;
+    return <SecondFactorStep credentials={form.values} onBack={restartSignIn} />;
   }
   return (
     <StandaloneLayout title="Sign in" description="Forgot your password? Ask an admin to reset it.">

@@ -16,7 +16,7 @@ import {
   fillPerson,
   getPreview,
 } from './content';
-import { searchFor } from './inbox';
+import { submitSearch } from './inbox';
 import { createTipOff } from './records';
 import type { Tour, TourContext } from './tours';
 
@@ -97,7 +97,7 @@ async function visitDeliveryStates({ page, backend, onState }: TourContext) {
 async function visitPeopleStates({ page, backend, onState }: TourContext) {
   const [station] = await fetchPublicList<Station>(backend, '/stations');
   await page.goto('/console/people');
-  await searchFor(page, 'aardvark');
+  await submitSearch(page, 'aardvark');
   await waitForContent(page, 'Nobody matches');
   await onState('people-no-results');
   await clickButton(page, 'Clear filters');

@@ -55,7 +55,7 @@ export async function expectOption(page: Page, field: string, option: string): P
   await expect(page.getByRole('button', { name: `${field}: ${option}` })).toBeVisible();
 }
 
-export async function searchFor(page: Page, text: string): Promise<void> {
+export async function submitSearch(page: Page, text: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
   await page.getByRole('searchbox').blur();
 }

@@ -20,8 +20,8 @@ import {
   getRows,
   getThread,
   openRecord,
-  searchFor,
   sendReply,
+  submitSearch,
 } from './inbox';
 import { overrideResponseFields } from './network';
 import { createComplaint, createTipOff } from './records';
@@ -104,7 +104,7 @@ async function visitListStates(context: TourContext) {
   await clickButton(page, 'Keyboard shortcuts');
   await visitDialog(context, 'shortcuts');
   await page.goto(`/console/tip-offs/${crypto.randomUUID()}`);
-  await searchFor(page, 'aardvark');
+  await submitSearch(page, 'aardvark');
   await waitForText(page, 'Nothing matches');
   await waitForText(page, 'This record is not available');
   await onState('inbox-no-results');
