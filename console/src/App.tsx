@@ -27,7 +27,8 @@ export function App() {
         {/* Without transitions, a keyboard shortcut always acts on the record that the URL names. */}
         <RouterProvider router={router} useTransitions={false} />
       </QueryClientProvider>
-      <Notifications position="bottom-left" limit={3} containerWidth={340} />
+      {/* The margin keeps the sign-out button and the selection bar uncovered. */}
+      <Notifications position="bottom-left" mb={60} limit={3} containerWidth={340} />
     </MantineProvider>
   );
 }

@@ -9,7 +9,7 @@
   padding: var(--mantine-spacing-md);
   overflow-y: auto;
   border-radius: var(--mantine-radius-lg);
-  background: var(--mantine-color-gray-light);
+  background: var(--qapha-background);
   scrollbar-width: thin;
 }
 
