@@ -7,7 +7,7 @@ async function openReportForm(phone) {
   await phone.getButton('support:reportSheet.familyViolence').click();
 }
 
-test('acceptance check 11: Quick exit shows Home, and Back does not return', async ({ phone }) => {
+test('acceptance 11: Quick exit shows Home, and Back does not return', async ({ phone }) => {
   const supportHeadline = phone.page.getByText('You are not alone.');
   await phone.getButton('home:tiles.Support').click();
   await expect(supportHeadline).toBeVisible();
