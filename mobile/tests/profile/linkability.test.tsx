@@ -15,6 +15,7 @@ const EIGHT_DAYS_MS = 8 * 86_400_000;
 
 let app;
 let profileToken;
+let initialProfileTokenRoutes;
 
 beforeEach(async () => {
   app = await openScreen('Profile');
@@ -23,6 +24,7 @@ beforeEach(async () => {
   await waitUntilStored(app.device, '"pushToken"');
   await waitUntilStored(app.device, '"syncStatus":"synced"');
   [profileToken] = server.state.profilesByToken.keys();
+  initialProfileTokenRoutes = listProfileTokenRoutes();
   server.requests.length = 0;
 });
 
@@ -31,6 +33,10 @@ function listProfileTokenRoutes() {
     .filter(({ headers }) => headers.authorization === `Bearer ${profileToken}`)
     .map(({ method, path }) => `${method} ${path}`);
 }
+
+test('a new profile gets a token that no public list has carried', () => {
+  expect(new Set(initialProfileTokenRoutes)).toEqual(new Set(['PUT /profile']));
+});
 
 test('a phone without a tip-off sends the profile’s token only to renew its push token', async () => {
   advanceClock(EIGHT_DAYS_MS);

@@ -15,7 +15,7 @@ export interface DeviceSession {
    * phone's reports, so a token that identifies a profile would identify their sender.
    */
   getListToken(): Promise<string | undefined>;
-  /** Returns the token, which from then on serves only the profile. */
+  /** Returns the profile's token, which no list has carried. Calls must not overlap. */
   reserveToken(): Promise<string>;
   /** Deletes, instead of returning, a token that belongs to an earlier install. */
   getStoredToken(): Promise<string | null>;
@@ -28,6 +28,8 @@ export function createDeviceSession(
 ): DeviceSession {
   let cachedToken: string | undefined;
   let pendingToken: Promise<string> | undefined;
+  // Set before the reservation is stored, so that no list takes the new token in between.
+  let hasStartedReservation = false;
 
   async function getStoredToken(): Promise<string | null> {
     if (await AsyncStorage.getItem(INSTALL_MARKER_KEY)) return secureStorage.getItem(TOKEN_KEY);
@@ -53,18 +55,29 @@ export function createDeviceSession(
     return pendingToken;
   }
 
+  async function removeToken(): Promise<void> {
+    await secureStorage.removeItem(TOKEN_KEY);
+    cachedToken = undefined;
+  }
+
   return {
     getStoredToken,
     async getListToken() {
-      return (await AsyncStorage.getItem(RESERVATION_KEY)) ? undefined : getToken();
+      const isReserved = (await AsyncStorage.getItem(RESERVATION_KEY)) || hasStartedReservation;
+      return isReserved ? undefined : getToken();
     },
     async reserveToken() {
-      await AsyncStorage.setItem(RESERVATION_KEY, 'true');
+      hasStartedReservation = true;
+      if (!(await AsyncStorage.getItem(RESERVATION_KEY))) {
+        await Promise.allSettled([pendingToken]);
+        await removeToken();
+        await AsyncStorage.setItem(RESERVATION_KEY, 'true');
+      }
       return getToken();
     },
     async clearToken() {
-      await secureStorage.removeItem(TOKEN_KEY);
-      cachedToken = undefined;
+      await removeToken();
+      hasStartedReservation = false;
       await AsyncStorage.removeItem(RESERVATION_KEY);
     },
   };
