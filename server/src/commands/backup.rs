@@ -9,11 +9,12 @@ use crate::{config::Config, database::Database};
 pub async fn run_command(output_file: &Path) -> anyhow::Result<()> {
     let name = output_file.display();
     ensure!(!output_file.exists(), "OUTPUT_FILE {name} already exists");
-    let database = Database::open(&Config::from_environment()?).await?;
+    let config = Config::from_environment()?;
+    let database = Database::open(&config).await?;
     let result = write_backup(&database, &std::path::absolute(output_file)?).await;
     database.close().await?;
     result.with_context(|| format!("cannot write OUTPUT_FILE {name}"))?;
-    println!("Wrote {name}");
+    println!("Wrote {name}, a copy of {}", config.database_url);
     Ok(())
 }
 
