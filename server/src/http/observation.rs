@@ -16,8 +16,13 @@ use crate::state::AppState;
 
 /// Complaints and profiles are named and store only the day. A log line or a counter would give
 /// back the time, by which they could be matched to an anonymous tip-off. So would the sign-in that
-/// precedes each complaint.
-const UNRECORDED_ROUTES: [&str; 3] = ["/auth/anonymous", "/complaints", "/profile"];
+/// precedes each complaint, and an update to a complaint.
+const UNRECORDED_ROUTES: [&str; 4] = [
+    "/auth/anonymous",
+    "/complaints",
+    "/profile",
+    "/submissions/{id}/messages",
+];
 const METHOD_LABELS: [&str; 6] = ["GET", "POST", "PUT", "DELETE", "HEAD", "PATCH"];
 const DURATION_BUCKETS: [f64; 9] = [0.001, 0.005, 0.025, 0.1, 0.25, 1.0, 2.5, 5.0, 15.0];
 const UPKEEP_INTERVAL: Duration = Duration::from_secs(1);

@@ -129,7 +129,7 @@ async fn the_most_verbose_log_holds_route_templates_and_no_citizen_data() {
 
     let log = server.read_log().replacen(&server.get_address(), "", 1);
     secrets.push("127.0.0.1".to_owned());
-    assert!(log.contains("POST /submissions/{id}/messages 201"), "{log}");
+    assert!(log.contains("GET /submissions/{id} 200"), "{log}");
     assert_no_secret(log.as_bytes(), &secrets);
 }
 
@@ -151,6 +151,17 @@ async fn the_log_does_not_give_the_time_of_a_complaint_or_profile() {
         server.read_log().as_bytes(),
         &["/auth/anonymous", "/complaints", "/profile"].map(str::to_owned),
     );
+}
+
+#[tokio::test]
+async fn the_log_does_not_give_the_time_of_an_update() {
+    let app = TestApp::start().await;
+    let mut server = ServerProcess::start(&app).await;
+
+    send_private_traffic(&server.create_client()).await;
+    server.stop().await;
+
+    assert_no_secret(server.read_log().as_bytes(), &["/messages".to_owned()]);
 }
 
 #[tokio::test]
