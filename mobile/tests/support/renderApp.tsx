@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { i18n } from '@/i18n';
@@ -12,7 +12,9 @@ export async function renderApp({ server, device = createFakeDevice() } = {}) {
   const { unmount } = render(<App adapters={device.adapters} apiUrl={server?.url ?? ''} />);
   const services = servicesSpy.mock.results.at(-1).value;
   // After a launch by a notification, the alert may already cover Home.
-  await screen.findByLabelText(i18n.t('home:openMenu'), { includeHiddenElements: true });
+  await waitFor(() =>
+    screen.getByLabelText(i18n.t('home:openMenu'), { includeHiddenElements: true }),
+  );
 
   return {
     device,
